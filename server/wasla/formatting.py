@@ -1,0 +1,44 @@
+"""Amounts and dates as users read them, in the current language and in Latin digits."""
+
+from datetime import date, datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from babel import dates
+
+from wasla.i18n import get_language
+from wasla.money.currencies import ARABIC_SYMBOLS, EXPONENTS
+
+MINUS_SIGN = "\N{MINUS SIGN}"
+LEFT_TO_RIGHT_MARK = "\N{LEFT-TO-RIGHT MARK}"
+
+
+def format_amount(amount_minor: int, currency: str) -> str:
+    """Return "1,234.50". In Arabic a mark keeps the minus sign on the left of the digits."""
+    exponent = EXPONENTS[currency]
+    digits = f"{Decimal(abs(amount_minor)).scaleb(-exponent):,.{exponent}f}"
+    if amount_minor >= 0:
+        return digits
+    return (LEFT_TO_RIGHT_MARK if get_language() == "ar" else "") + MINUS_SIGN + digits
+
+
+def get_currency_label(currency: str) -> str:
+    return ARABIC_SYMBOLS.get(currency, currency) if get_language() == "ar" else currency
+
+
+def format_money(amount_minor: int, currency: str) -> str:
+    amount, label = format_amount(amount_minor, currency), get_currency_label(currency)
+    return f"{amount} {label}" if get_language() == "ar" else f"{label} {amount}"
+
+
+def format_percentage(percentage: Decimal) -> str:
+    return f"{percentage.normalize():f}%"
+
+
+def format_date(value: date) -> str:
+    return dates.format_date(value, "d MMM y", locale=get_language())
+
+
+def format_date_time(value: datetime, time_zone: ZoneInfo) -> str:
+    pattern = "d MMM y، h:mm a" if get_language() == "ar" else "d MMM y, h:mm a"
+    return dates.format_datetime(value, pattern, tzinfo=time_zone, locale=get_language())

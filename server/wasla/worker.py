@@ -1,0 +1,5 @@
+"""Production entry for the Celery worker and beat."""
+
+from wasla.wsgi import app
+
+celery = app.extensions["celery"]
