@@ -1,0 +1,31 @@
+const { mergeConfig } = require('@react-native/metro-config');
+
+const phoneConfig = require('../../metro.config');
+const { servePreviewFiles } = require('./servePreviewFiles');
+
+module.exports = mergeConfig(phoneConfig, {
+  resolver: {
+    platforms: ['web'],
+    resolverMainFields: ['browser', 'module', 'main'],
+    unstable_conditionNames: ['browser'],
+    resolveRequest: (context, moduleName, platform) =>
+      context.resolveRequest(
+        { ...context, preferNativePlatform: false },
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
+  },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+  },
+  serializer: {
+    getPolyfills: () => [],
+    getModulesRunBeforeMainModule: () => [],
+  },
+  server: {
+    enhanceMiddleware: serveBundle => (request, response, next) =>
+      servePreviewFiles(request, response, () =>
+        serveBundle(request, response, next),
+      ),
+  },
+});

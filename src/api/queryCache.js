@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+export const CACHE_STORAGE_KEY = 'wasla.queryCache';
+
+// Below the 24.8 days at which a JavaScript timer overflows.
+const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
+
+export function createQueryClient() {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) =>
+          failureCount < 1 &&
+          error.isOutcomeUnknown &&
+          error.code !== 'timeout',
+      },
+      // A paused mutation would move money later, when nobody is watching.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+    // Any write can change any list or total, and only mounted queries refetch.
+    mutationCache: new MutationCache({
+      onSuccess: () => {
+        queryClient.invalidateQueries({
+          predicate: query => !query.meta?.isStatic,
+        });
+      },
+    }),
+  });
+  return queryClient;
+}
+
+function keepFirstPage(data) {
+  return data.pages
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+/** A query with `meta: {isTransient: true}`, such as a search or a quote, is not stored. */
+export function createPersistOptions(sessionId) {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: CACHE_STORAGE_KEY,
+    }),
+    // Another session's cache is discarded, and so is one from another response format.
+    buster: `1:${sessionId}`,
+    maxAge: CACHE_LIFETIME_MS,
+    dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      shouldDehydrateQuery: query =>
+        sessionId !== null &&
+        query.state.data !== undefined &&
+        !query.meta?.isTransient,
+      serializeData: keepFirstPage,
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { colors } from '../constants/colors';
+import { MAX_FONT_SCALE, textVariants } from '../constants/fonts';
+import { isRtl } from '../constants/layout';
+
+/** @param {{variant?: keyof textVariants, color?: string, isCentered?: boolean} & import('react-native').TextProps} props */
+export function AppText({
+  variant = 'body',
+  color = colors.ink,
+  isCentered = false,
+  style,
+  ...textProps
+}) {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        textVariants[variant],
+        { color },
+        isCentered && styles.centered,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+/** Secondary text on a light background. */
+export function Caption(props) {
+  return <AppText variant="caption" color={colors.textSecondary} {...props} />;
+}
+
+/** The heading above a card or a field. */
+export function SectionLabel({ style, ...props }) {
+  return (
+    <AppText
+      variant="label"
+      color={colors.textSecondary}
+      style={[styles.sectionLabel, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { writingDirection: isRtl ? 'rtl' : 'ltr' },
+  centered: { textAlign: 'center' },
+  sectionLabel: { marginHorizontal: 4 },
+});

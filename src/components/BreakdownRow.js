@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../constants/colors';
+import { spacing } from '../constants/layout';
+import { AppText, Caption } from './AppText';
+import { StatusPill } from './StatusPill';
+
+/** A label and its value inside a Card. A null `value` shows "Pending". */
+export function BreakdownRow({ label, hint, value, isTotal = false }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible style={[styles.row, isTotal && styles.total]}>
+      <View style={styles.label}>
+        <AppText
+          variant={isTotal ? 'bodyStrong' : 'body'}
+          color={isTotal ? colors.ink : colors.textSecondary}
+        >
+          {label}
+        </AppText>
+        {hint ? <Caption>{hint}</Caption> : null}
+      </View>
+      {value === null ? (
+        <StatusPill title={t('pending')} tone="warning" />
+      ) : (
+        <AppText
+          variant={isTotal ? 'title' : 'bodyMedium'}
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  total: {
+    marginTop: 2,
+    paddingTop: spacing.gap,
+    borderTopColor: colors.divider,
+    borderTopWidth: 1,
+  },
+  label: { flex: 1 },
+  value: { maxWidth: '65%', fontVariant: ['tabular-nums'] },
+});

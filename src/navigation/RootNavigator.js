@@ -1,0 +1,74 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { AccountContext, useMe } from '../api/account';
+import { useCurrencies } from '../api/currencies';
+import { LaunchView } from '../components/LaunchView';
+import { Screen } from '../components/Screen';
+import { QueryFallback } from '../components/StateViews';
+import { colors } from '../constants/colors';
+import { isRtl } from '../constants/layout';
+import { SignInScreen } from '../screens/Auth/SignInScreen';
+import { VerifyCodeScreen } from '../screens/Auth/VerifyCodeScreen';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { HomeTabs } from './HomeTabs';
+import { memberScreens } from './memberScreens';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.page },
+};
+
+function ScreenStack({ screens }) {
+  return (
+    <NavigationContainer theme={THEME} direction={isRtl ? 'rtl' : 'ltr'}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(screens).map(([name, screen]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              {...(screen.component ? screen : { component: screen })}
+            />
+          ))}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+function SignedInNavigator() {
+  const meQuery = useMe();
+  const currenciesQuery = useCurrencies({ refetchOnMount: true });
+  const emptyQuery = [meQuery, currenciesQuery].find(query => !query.data);
+  if (emptyQuery) {
+    return (
+      <Screen>
+        <QueryFallback query={emptyQuery} skeleton={<LaunchView />} />
+      </Screen>
+    );
+  }
+
+  const { member } = meQuery.data;
+  const screens = member
+    ? { Home: HomeTabs, ...memberScreens }
+    : { Onboarding: OnboardingScreen };
+  return (
+    <AccountContext value={meQuery.data}>
+      <ScreenStack key={member?.id} screens={screens} />
+    </AccountContext>
+  );
+}
+
+export function RootNavigator({ isSignedIn }) {
+  return isSignedIn ? (
+    <SignedInNavigator />
+  ) : (
+    <ScreenStack
+      screens={{ SignIn: SignInScreen, VerifyCode: VerifyCodeScreen }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+
+export function LinksScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.Links')} />
+    </Screen>
+  );
+}
