@@ -310,6 +310,20 @@ def upgrade() -> None:
         sa.Column("issue_date", sa.Date(), nullable=True),
         sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column("reminders_on", sa.Boolean(), nullable=True),
+        sa.Column("language", sa.Text(), nullable=True),
+        sa.Column("recipient_name", sa.Text(), nullable=True),
+        sa.Column("recipient_email", sa.Text(), nullable=True),
+        sa.Column("recipient_address", sa.Text(), nullable=True),
+        sa.Column("recipient_tax_number", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(), nullable=True),
+        sa.Column("voided_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "manual_payment_method",
+            sa.Enum(
+                "cash", "bank_transfer", name="manualpaymentmethod", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
         sa.Column(
             "recurrence",
             sa.Enum(
@@ -326,6 +340,7 @@ def upgrade() -> None:
         ),
         sa.Column("recurrence_end", sa.Date(), nullable=True),
         sa.Column("recurrence_count", sa.BigInteger(), nullable=True),
+        sa.Column("next_issue_date", sa.Date(), nullable=True),
         sa.Column("parent_invoice_id", sa.Uuid(), nullable=True),
         sa.Column("period_index", sa.BigInteger(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -359,9 +374,30 @@ def upgrade() -> None:
             postgresql_where=sa.text("customer_id IS NOT NULL"),
         )
         batch_op.create_index(
+            "ix_payables_invoice_totals",
+            ["merchant_id", "state", "due_date"],
+            unique=False,
+            sqlite_where=sa.text("due_date IS NOT NULL"),
+            postgresql_where=sa.text("due_date IS NOT NULL"),
+        )
+        batch_op.create_index(
             batch_op.f("ix_payables_merchant_id_is_listed_created_at_id"),
             ["merchant_id", "is_listed", "created_at", "id"],
             unique=False,
+        )
+        batch_op.create_index(
+            "ix_payables_next_issue_date",
+            ["next_issue_date"],
+            unique=False,
+            sqlite_where=sa.text("next_issue_date IS NOT NULL"),
+            postgresql_where=sa.text("next_issue_date IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "ix_payables_overdue_scan",
+            ["state", "due_date"],
+            unique=False,
+            sqlite_where=sa.text("due_date IS NOT NULL"),
+            postgresql_where=sa.text("due_date IS NOT NULL"),
         )
         batch_op.create_index(
             batch_op.f("ix_payables_state_expires_at"), ["state", "expires_at"], unique=False
@@ -372,6 +408,44 @@ def upgrade() -> None:
             unique=True,
             sqlite_where=sa.text("idempotency_key IS NOT NULL"),
             postgresql_where=sa.text("idempotency_key IS NOT NULL"),
+        )
+        batch_op.create_index(
+            "uq_payables_period",
+            ["parent_invoice_id", "period_index"],
+            unique=True,
+            sqlite_where=sa.text("parent_invoice_id IS NOT NULL"),
+            postgresql_where=sa.text("parent_invoice_id IS NOT NULL"),
+        )
+
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.BigInteger(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["payables.id"],
+            name=op.f("fk_attachments_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_attachments_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+    )
+    with op.batch_alter_table("attachments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_attachments_invoice_id"), ["invoice_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_attachments_storage_key"), ["storage_key"], unique=False
         )
 
     op.create_table(
@@ -393,6 +467,49 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("line_items", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_line_items_payable_id"), ["payable_id"], unique=False)
+
+    op.create_table(
+        "reminders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("offset_days", sa.BigInteger(), nullable=False),
+        sa.Column("send_at", sa.DateTime(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(), nullable=True),
+        sa.Column("email_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["email_id"],
+            ["outbox_emails.id"],
+            name=op.f("fk_reminders_email_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"],
+            ["payables.id"],
+            name=op.f("fk_reminders_invoice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_reminders_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+        sa.UniqueConstraint(
+            "invoice_id", "offset_days", name=op.f("uq_reminders_invoice_id_offset_days")
+        ),
+    )
+    with op.batch_alter_table("reminders", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_reminders_due",
+            ["send_at"],
+            unique=False,
+            sqlite_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),
+            postgresql_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),
+        )
+        batch_op.create_index(batch_op.f("ix_reminders_email_id"), ["email_id"], unique=False)
 
     op.create_table(
         "transactions",
@@ -692,18 +809,52 @@ def downgrade() -> None:
         )
 
     op.drop_table("transactions")
+    with op.batch_alter_table("reminders", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_reminders_email_id"))
+        batch_op.drop_index(
+            "ix_reminders_due",
+            sqlite_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),
+            postgresql_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),
+        )
+
+    op.drop_table("reminders")
     with op.batch_alter_table("line_items", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_line_items_payable_id"))
 
     op.drop_table("line_items")
+    with op.batch_alter_table("attachments", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_attachments_storage_key"))
+        batch_op.drop_index(batch_op.f("ix_attachments_invoice_id"))
+
+    op.drop_table("attachments")
     with op.batch_alter_table("payables", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_payables_period",
+            sqlite_where=sa.text("parent_invoice_id IS NOT NULL"),
+            postgresql_where=sa.text("parent_invoice_id IS NOT NULL"),
+        )
         batch_op.drop_index(
             "uq_payables_idempotency_key",
             sqlite_where=sa.text("idempotency_key IS NOT NULL"),
             postgresql_where=sa.text("idempotency_key IS NOT NULL"),
         )
         batch_op.drop_index(batch_op.f("ix_payables_state_expires_at"))
+        batch_op.drop_index(
+            "ix_payables_overdue_scan",
+            sqlite_where=sa.text("due_date IS NOT NULL"),
+            postgresql_where=sa.text("due_date IS NOT NULL"),
+        )
+        batch_op.drop_index(
+            "ix_payables_next_issue_date",
+            sqlite_where=sa.text("next_issue_date IS NOT NULL"),
+            postgresql_where=sa.text("next_issue_date IS NOT NULL"),
+        )
         batch_op.drop_index(batch_op.f("ix_payables_merchant_id_is_listed_created_at_id"))
+        batch_op.drop_index(
+            "ix_payables_invoice_totals",
+            sqlite_where=sa.text("due_date IS NOT NULL"),
+            postgresql_where=sa.text("due_date IS NOT NULL"),
+        )
         batch_op.drop_index(
             "ix_payables_customer_id",
             sqlite_where=sa.text("customer_id IS NOT NULL"),

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../api/account';
+import { useInvoiceTotals } from '../../api/invoices';
+import { AppText, Caption } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { colors } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
+import { useMoney } from '../../hooks/useMoney';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { joinDetails } from '../../utils/bidi';
+
+// Longer amounts use smaller type, so that two fit a 360-point screen.
+const FULL_SIZE_CHARACTER_COUNT = 13;
+
+function Figure({ label, count, amount, color }) {
+  const isLong = amount.length > FULL_SIZE_CHARACTER_COUNT;
+  return (
+    <View accessible style={styles.figure}>
+      <Caption>{joinDetails(label, count > 0 && String(count))}</Caption>
+      <AppText variant={isLong ? 'bodyStrong' : 'title'} color={color}>
+        {amount}
+      </AppText>
+    </View>
+  );
+}
+
+function TotalsCard() {
+  const { t } = useTranslation('invoices');
+  const { formatMoney } = useMoney();
+  const { data: totals, isError, refetch } = useInvoiceTotals();
+  useRefetchOnFocus(refetch);
+
+  if (!totals && isError) {
+    return (
+      <Banner
+        icon="refresh"
+        message={t('totals.failed')}
+        onPress={() => refetch()}
+      />
+    );
+  }
+  if (!totals || totals.outstandingCount + totals.unconvertedCount === 0) {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <View style={styles.figures}>
+        <Figure
+          label={t('totals.outstanding')}
+          count={totals.outstandingCount}
+          amount={formatMoney(totals.outstandingMinor, totals.currency)}
+        />
+        <View style={styles.divider} />
+        <Figure
+          label={t('totals.overdue')}
+          count={totals.overdueCount}
+          amount={formatMoney(totals.overdueMinor, totals.currency)}
+          color={totals.overdueCount > 0 ? colors.error : colors.ink}
+        />
+      </View>
+      {totals.isIndicative && <Caption>{t('totals.indicative')}</Caption>}
+      {totals.unconvertedCount > 0 && (
+        <Caption>
+          {t('totals.unconverted', { total: totals.unconvertedCount })}
+        </Caption>
+      )}
+    </Card>
+  );
+}
+
+/** A card of outstanding and overdue amounts. Empty for staff, and while nothing is owed. */
+export function InvoiceTotals() {
+  return useAccount().can('invoices') ? <TotalsCard /> : null;
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.gap, gap: 4 },
+  figures: { flexDirection: 'row', gap: spacing.gap },
+  figure: { flex: 1 },
+  divider: { width: 1, backgroundColor: colors.divider },
+});
