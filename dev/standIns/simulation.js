@@ -7,7 +7,13 @@ let simulation = {
   isNfcEnabled: true,
   // 'succeeded', 'failed', 'requires_auth', 'read_failed', 'timed_out' or 'unreachable'.
   cardEntryOutcome: 'succeeded',
+  // Paces the steps of a tap.
   cardEntryDelayMs: 1200,
+  tokenizationDelayMs: 0,
+  // null for a plastic card, 'apple_pay' or 'google_pay'.
+  tappedWallet: null,
+  // What the simulated camera reads; null while no card is in view.
+  scannedCardText: 'SANDBOX BANK\n4242 4242 4242 4242\nVALID THRU 12/34',
   ...global.initialSimulation,
 };
 const listeners = new Set();

@@ -1,1 +1,4 @@
-export const screens = {};
+import { KeyCardScreen } from './KeyCardScreen';
+import { TapToPayScreen } from './TapToPayScreen';
+
+export const screens = { KeyCard: KeyCardScreen, TapToPay: TapToPayScreen };

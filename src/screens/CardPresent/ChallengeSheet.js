@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText, Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { IconTile } from '../../components/Icon';
+import { MessageState } from '../../components/StateViews';
+import { colors } from '../../constants/colors';
+import { radii, spacing } from '../../constants/layout';
+import { useAdapters } from '../../hooks/useAdapters';
+
+/**
+ * The bank's 3-D Secure check, shown while mounted. `onFinish` receives 'completed' when the page
+ * returns, 'cancelled' when the merchant closes it, and 'unknown' when it is closed after a load
+ * error, as the bank may have received the answer. Only the server knows whether the check passed.
+ */
+export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
+  const { t } = useTranslation('cardPresent');
+  const { ChallengePage } = useAdapters().cardEntry;
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [pageStatus, setPageStatus] = useState('loading');
+  const hasFailed = pageStatus === 'failed';
+  const closeSheet = () => onFinish(hasFailed ? 'unknown' : 'cancelled');
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={closeSheet}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top + spacing.gutter }]}
+      >
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <View style={styles.header}>
+            <IconTile name="shield-lock-outline" />
+            <View style={styles.fill}>
+              <AppText role="heading" variant="title">
+                {t('challenge.title')}
+              </AppText>
+              <Caption>{t('challenge.hint')}</Caption>
+            </View>
+            <Button
+              variant="text"
+              title={t(hasFailed ? 'actions.close' : 'actions.cancel')}
+              onPress={closeSheet}
+            />
+          </View>
+          {hasFailed ? (
+            <MessageState
+              icon="cloud-off-outline"
+              tone="error"
+              title={t('challenge.failedTitle')}
+              message={t('challenge.failedMessage')}
+              actionLabel={t('actions.retry')}
+              onAction={() => setPageStatus('loading')}
+            />
+          ) : (
+            <View style={styles.fill}>
+              <ChallengePage
+                url={challengeUrl}
+                returnUrl={returnUrl}
+                onReturn={() => onFinish('completed')}
+                onLoad={() => setPageStatus('loaded')}
+                onError={() => setPageStatus('failed')}
+              />
+              {pageStatus === 'loading' && (
+                <ActivityIndicator
+                  aria-label={t('loading')}
+                  size="large"
+                  color={colors.goldOnLight}
+                  style={styles.spinner}
+                />
+              )}
+            </View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  sheet: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  header: {
+    paddingStart: spacing.gutter,
+    paddingVertical: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    backgroundColor: colors.page,
+  },
+  fill: { flex: 1 },
+  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

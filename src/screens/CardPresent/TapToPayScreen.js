@@ -1,0 +1,144 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  AccessibilityInfo,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { HeaderBar, HeaderSurface } from '../../components/Header';
+import { HeroAmount } from '../../components/HeroAmount';
+import { colors } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
+import { METHOD_ICONS } from '../../constants/payments';
+import { useAdapters } from '../../hooks/useAdapters';
+import { useBottomMargin } from '../../hooks/useInsets';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { TapTarget } from './TapTarget';
+import { useTapCollection } from './useTapCollection';
+import { useTapToPayAvailability } from './useTapToPayAvailability';
+
+const MAX_TARGET_SIZE = 276;
+const TARGET_HEIGHT_RATIO = 0.33;
+
+/** The target of each status, and the main `action` that leads on from it. */
+const STATUS_VIEWS = {
+  preparing: { appearance: 'busy' },
+  ready: { appearance: 'pulsing', icon: METHOD_ICONS.tap },
+  reading: { appearance: 'pulsing', icon: 'credit-card-wireless-outline' },
+  processing: { appearance: 'busy' },
+  read_failed: { icon: 'credit-card-wireless-off-outline', action: 'retry' },
+  refused: { icon: 'credit-card-off-outline', action: 'retry' },
+  timed_out: { icon: 'timer-sand-complete', action: 'retry' },
+  cancelled: { icon: 'close', action: 'retry' },
+  unreachable: { icon: 'cloud-off-outline', action: 'retry' },
+  offline: { icon: 'cloud-off-outline' },
+  nfc_off: { icon: 'nfc-variant-off', action: 'openSettings' },
+  currency: { icon: 'currency-usd-off' },
+  unsupported: { icon: 'cellphone-nfc-off' },
+};
+
+function selectStatus({ availabilityStatus, isOnline, tapStatus }) {
+  if (availabilityStatus === 'checking') {
+    return 'preparing';
+  }
+  if (availabilityStatus !== 'available') {
+    return availabilityStatus;
+  }
+  return isOnline ? tapStatus : 'offline';
+}
+
+export function TapToPayScreen({ navigation, route }) {
+  const { draft } = route.params;
+  const { t } = useTranslation('cardPresent');
+  const { device } = useAdapters();
+  const isOnline = useIsOnline();
+  const paddingBottom = useBottomMargin() + spacing.smallGap;
+  const { height } = useWindowDimensions();
+  const availability = useTapToPayAvailability(draft.currency);
+  const tap = useTapCollection(
+    draft,
+    availability.status === 'available' && isOnline,
+  );
+
+  const status = selectStatus({
+    availabilityStatus: availability.status,
+    isOnline,
+    tapStatus: tap.status,
+  });
+  const { appearance = 'stopped', icon, action } = STATUS_VIEWS[status];
+  const title = t(`tap.${status}.title`);
+  const message = t(`tap.${status}.message`, { currency: draft.currency });
+  const actions = { retry: tap.retryTap, openSettings: device.openSettings };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <HeaderSurface
+      radius={0}
+      hasCircle={false}
+      style={[styles.screen, { paddingBottom }]}
+    >
+      <HeaderBar isModal title={t('methods.tap')} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <TapTarget
+          size={Math.min(MAX_TARGET_SIZE, height * TARGET_HEIGHT_RATIO)}
+          icon={icon}
+          appearance={appearance}
+        />
+        <View style={styles.text}>
+          <HeroAmount
+            amountMinor={draft.totalMinor}
+            currency={draft.currency}
+          />
+          <AppText
+            role="heading"
+            variant="title"
+            color={colors.white}
+            isCentered
+          >
+            {title}
+          </AppText>
+          <AppText color={colors.textOnDark} isCentered>
+            {message}
+          </AppText>
+        </View>
+      </ScrollView>
+      {action && (
+        <Button
+          variant="gold"
+          title={t(`actions.${action}`)}
+          onPress={actions[action]}
+        />
+      )}
+      <Button
+        variant={appearance === 'stopped' && !action ? 'gold' : 'onDark'}
+        icon={METHOD_ICONS.qr}
+        title={t('tap.showQr')}
+        disabled={!isOnline || status === 'processing'}
+        onPress={() => navigation.replace('Payment', { draft, method: 'qr' })}
+      />
+    </HeaderSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
+  text: {
+    minHeight: 130,
+    paddingHorizontal: spacing.gutter,
+    alignItems: 'center',
+    gap: spacing.smallGap,
+  },
+});
