@@ -1,0 +1,87 @@
+from datetime import UTC
+from enum import StrEnum
+from typing import Any
+
+from marshmallow import fields
+
+from wasla.fetching import PageQuerySchema
+from wasla.invoices.models import Recurrence
+from wasla.payables.documents import DocumentInputSchema
+from wasla.payables.models import PayableState
+from wasla.payables.schemas import DocumentSchema, PayableSchema
+from wasla.payments.schemas import TransactionSummarySchema
+from wasla.schemas import ApiSchema, Choice, NoteText, Text
+
+
+class LinkInputSchema(DocumentInputSchema):
+    single_use = fields.Boolean(load_default=True)
+    expires_at = fields.AwareDateTime(default_timezone=UTC, load_default=None)
+
+
+class LinkCreateSchema(LinkInputSchema):
+    id = fields.UUID(
+        load_default=None,
+        metadata={"description": "Client-generated. A repeated id returns the existing link."},
+    )
+    internal_note = NoteText(load_default="")
+
+
+class PaymentTotalsSchema(ApiSchema):
+    """Captured payments with their tips, in the payable's currency. Duplicates do not count."""
+
+    payment_count = fields.Integer(required=True)
+    payment_total_minor = fields.Integer(required=True)
+    refunded_minor = fields.Integer(required=True)
+
+    def get_attribute(self, summary: Any, attribute: str, default: Any) -> Any:
+        """Read a PayableSummary: its own fields from itself and the others from its payable."""
+        source = summary if hasattr(summary, attribute) else summary.payable
+        return super().get_attribute(source, attribute, default)
+
+
+class LinkSchema(PaymentTotalsSchema, DocumentSchema):
+    """A payment link, or a charge that was shared as one, which has no title or items."""
+
+    single_use = fields.Boolean(required=True)
+    is_editable = fields.Boolean(required=True)
+    store_name = fields.String(attribute="store.name", required=True)
+    creator_name = fields.String(attribute="creator.display_name", required=True)
+    customer_name = fields.String(
+        attribute="customer.name", required=True, allow_none=True, dump_default=None
+    )
+
+
+class PayableRowSchema(PaymentTotalsSchema, PayableSchema):
+    """One row of Links & Invoices. The invoice fields are null for a link."""
+
+    single_use = fields.Boolean(required=True)
+    customer_name = fields.String(
+        attribute="customer.name", required=True, allow_none=True, dump_default=None
+    )
+    number = fields.String(required=True, allow_none=True, dump_default=None)
+    issue_date = fields.Date(required=True, allow_none=True, dump_default=None)
+    due_date = fields.Date(required=True, allow_none=True, dump_default=None)
+    recurrence = Choice(Recurrence, required=True, allow_none=True, dump_default=None)
+    recurrence_end = fields.Date(required=True, allow_none=True, dump_default=None)
+    recurrence_count = fields.Integer(required=True, allow_none=True, dump_default=None)
+    parent_invoice_id = fields.UUID(required=True, allow_none=True, dump_default=None)
+    period_index = fields.Integer(required=True, allow_none=True, dump_default=None)
+
+
+class ListedType(StrEnum):
+    # Includes shared charges.
+    LINK = "link"
+    INVOICE = "invoice"
+
+
+class LinkQuerySchema(PageQuerySchema):
+    state = Choice(PayableState, load_default=None)
+    q = Text(load_default="")
+
+
+class PayableQuerySchema(LinkQuerySchema):
+    type = Choice(ListedType, load_default=None)
+
+
+class RecentPaymentsSchema(ApiSchema):
+    items = fields.List(fields.Nested(TransactionSummarySchema), required=True)
