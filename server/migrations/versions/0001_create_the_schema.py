@@ -9,6 +9,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "directory_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_directory_deletions")),
+    )
+    op.create_table(
         "merchants",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -42,9 +48,16 @@ def upgrade() -> None:
         sa.Column("bank_name", sa.Text(), nullable=True),
         sa.Column("bank_country", sa.Text(), nullable=True),
         sa.Column("bank_last4", sa.Text(), nullable=True),
+        sa.Column("reconcile_at", sa.DateTime(), nullable=True),
+        sa.Column("payouts_synced_at", sa.DateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_merchants")),
         sa.UniqueConstraint("processor_account_id", name=op.f("uq_merchants_processor_account_id")),
     )
+    with op.batch_alter_table("merchants", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_merchants_reconcile_at"), ["reconcile_at"], unique=False
+        )
+
     op.create_table(
         "one_time_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -189,6 +202,50 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_outbox_emails_resource_id"), ["resource_id"], unique=False
+        )
+
+    op.create_table(
+        "payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("processor_payout_id", sa.Text(), nullable=False),
+        sa.Column("amount_minor", sa.BigInteger(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "in_transit",
+                "paid",
+                "failed",
+                name="payoutstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expected_at", sa.Date(), nullable=False),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_payouts_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payouts")),
+        sa.UniqueConstraint(
+            "merchant_id",
+            "processor_payout_id",
+            name=op.f("uq_payouts_merchant_id_processor_payout_id"),
+        ),
+    )
+    with op.batch_alter_table("payouts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_payouts_merchant_id_expected_at_id"),
+            ["merchant_id", "expected_at", "id"],
+            unique=False,
         )
 
     op.create_table(
@@ -762,8 +819,52 @@ def upgrade() -> None:
             postgresql_where=sa.text("idempotency_key IS NOT NULL"),
         )
 
+    op.create_table(
+        "payout_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("payout_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("refund_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(transaction_id IS NULL) != (refund_id IS NULL)",
+            name=op.f("ck_payout_entries_one_source"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["payout_id"],
+            ["payouts.id"],
+            name=op.f("fk_payout_entries_payout_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["refund_id"],
+            ["refunds.id"],
+            name=op.f("fk_payout_entries_refund_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_payout_entries_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_entries")),
+        sa.UniqueConstraint("refund_id", name=op.f("uq_payout_entries_refund_id")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_payout_entries_transaction_id")),
+    )
+    with op.batch_alter_table("payout_entries", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_payout_entries_payout_id_created_at_id"),
+            ["payout_id", "created_at", "id"],
+            unique=False,
+        )
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("payout_entries", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_payout_entries_payout_id_created_at_id"))
+
+    op.drop_table("payout_entries")
     with op.batch_alter_table("refunds", schema=None) as batch_op:
         batch_op.drop_index(
             "uq_refunds_idempotency_key",
@@ -871,6 +972,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_stores_merchant_id"))
 
     op.drop_table("stores")
+    with op.batch_alter_table("payouts", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_payouts_merchant_id_expected_at_id"))
+
+    op.drop_table("payouts")
     with op.batch_alter_table("outbox_emails", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_outbox_emails_resource_id"))
         batch_op.drop_index(
@@ -899,4 +1004,8 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("supported_currencies")
     op.drop_table("one_time_codes")
+    with op.batch_alter_table("merchants", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_merchants_reconcile_at"))
+
     op.drop_table("merchants")
+    op.drop_table("directory_deletions")

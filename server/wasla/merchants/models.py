@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum
 from zoneinfo import ZoneInfo
@@ -7,6 +7,7 @@ from flask import current_app
 from sqlalchemy import JSON, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from wasla.clock import get_utc_now
 from wasla.database import Entity, MerchantEntity
 from wasla.gateway.interface import AccountStatus
 
@@ -43,6 +44,10 @@ class Merchant(Entity):
     bank_name: Mapped[str | None]
     bank_country: Mapped[str | None]
     bank_last4: Mapped[str | None]
+    # When the periodic task next reads the account and its payouts from the processor.
+    reconcile_at: Mapped[datetime | None] = mapped_column(default=get_utc_now, index=True)
+    # When that task last stored the payouts.
+    payouts_synced_at: Mapped[datetime | None]
 
     @property
     def time_zone(self) -> ZoneInfo:
@@ -69,3 +74,9 @@ class Store(MerchantEntity):
     __table_args__ = (Index(None, "merchant_id"),)
 
     name: Mapped[str]
+
+
+class DirectoryDeletion(Entity):
+    """The files of a deleted merchant, whose id this row has, still have to be removed."""
+
+    __tablename__ = "directory_deletions"

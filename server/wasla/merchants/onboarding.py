@@ -11,6 +11,7 @@ from wasla.errors import ConflictError, ForbiddenError
 from wasla.gateway.interface import Account, ConnectRequest, get_gateway
 from wasla.i18n import _, get_language
 from wasla.merchants.models import LOCAL_CURRENCIES, Country, Merchant, Store
+from wasla.merchants.tax_numbers import parse_tax_number
 from wasla.rates.service import require_supported_currency
 from wasla.team.models import Member, MemberStatus, Role
 
@@ -24,6 +25,7 @@ def create_merchant(
     default_tax_pct: Decimal,
     store_name: str | None,
     owner_name: str,
+    tax_number: str | None = None,
 ) -> Merchant:
     """Create a business with one store and `user` as its owner."""
     if settlement_currency:
@@ -33,6 +35,7 @@ def create_merchant(
         country=country,
         settlement_currency=settlement_currency or LOCAL_CURRENCIES[country],
         default_tax_pct=default_tax_pct,
+        tax_number=parse_tax_number(tax_number, country),
     )
     db.session.add(merchant)
     db.session.flush()
