@@ -26,6 +26,19 @@ def allow_preview_origin(response: Response) -> Response:
     return response
 
 
+def allow_preview_framing(response: Response) -> Response:
+    """The preview shows public pages in an iframe, where a phone has a WebView."""
+    if policy := response.headers.get("Content-Security-Policy"):
+        response.headers["Content-Security-Policy"] = policy.replace(
+            "frame-ancestors 'none'", f"frame-ancestors {PREVIEW_ORIGIN}"
+        )
+    return response
+
+
+# Flask runs these functions in reverse order, so this one sees the product's finished headers.
+app.after_request_funcs[None].insert(0, allow_preview_framing)
+
+
 @email_dispatched.connect
 def print_one_time_code(_app: Flask, message: Message) -> None:
     if code := re.search(r"^\d{6}$", message.body or "", re.MULTILINE):

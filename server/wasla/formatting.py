@@ -10,16 +10,17 @@ from wasla.i18n import get_language
 from wasla.money.currencies import ARABIC_SYMBOLS, EXPONENTS
 
 MINUS_SIGN = "\N{MINUS SIGN}"
-LEFT_TO_RIGHT_MARK = "\N{LEFT-TO-RIGHT MARK}"
 
 
 def format_amount(amount_minor: int, currency: str) -> str:
-    """Return "1,234.50". In Arabic a mark keeps the minus sign on the left of the digits."""
+    """Return "1,234.50". In Arabic an isolate keeps the minus sign on the left of the digits."""
     exponent = EXPONENTS[currency]
     digits = f"{Decimal(abs(amount_minor)).scaleb(-exponent):,.{exponent}f}"
     if amount_minor >= 0:
         return digits
-    return (LEFT_TO_RIGHT_MARK if get_language() == "ar" else "") + MINUS_SIGN + digits
+    if get_language() == "ar":
+        return f"\N{LEFT-TO-RIGHT ISOLATE}{MINUS_SIGN}{digits}\N{POP DIRECTIONAL ISOLATE}"
+    return MINUS_SIGN + digits
 
 
 def get_currency_label(currency: str) -> str:
@@ -28,7 +29,7 @@ def get_currency_label(currency: str) -> str:
 
 def format_money(amount_minor: int, currency: str) -> str:
     amount, label = format_amount(amount_minor, currency), get_currency_label(currency)
-    return f"{amount} {label}" if get_language() == "ar" else f"{label} {amount}"
+    return f"{label} {amount}" if label == currency else f"{amount} {label}"
 
 
 def format_percentage(percentage: Decimal) -> str:

@@ -37,7 +37,8 @@ class MaxLength(validate.Length):
         super().__init__(max=max_length)
 
     def _format_error(self, value: Any, message: str) -> str:
-        return _("Use %(limit)s characters or fewer.", limit=f"{self.max:,}")
+        limit = f"{self.max:,}"
+        return _("Use %(limit)s characters or fewer.", limit=limit)
 
 
 class Between(validate.Range):
@@ -45,9 +46,8 @@ class Between(validate.Range):
         super().__init__(min=minimum, max=maximum)
 
     def _format_error(self, value: Any, message: str) -> str:
-        return _(
-            "Enter a number from %(min)s to %(max)s.", min=f"{self.min:,}", max=f"{self.max:,}"
-        )
+        minimum, maximum = f"{self.min:,}", f"{self.max:,}"
+        return _("Enter a number from %(min)s to %(max)s.", min=minimum, max=maximum)
 
 
 class Text(fields.String):

@@ -118,6 +118,30 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "document_counters",
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invoice",
+                "receipt",
+                "credit_note",
+                name="documentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_document_counters_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("merchant_id", "kind", name=op.f("pk_document_counters")),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("merchant_id", sa.Uuid(), nullable=False),
@@ -859,8 +883,84 @@ def upgrade() -> None:
             unique=False,
         )
 
+    op.create_table(
+        "tax_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "invoice",
+                "receipt",
+                "credit_note",
+                name="documentkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("payable_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("refund_id", sa.Uuid(), nullable=True),
+        sa.Column("content_json", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_tax_documents_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["payable_id"],
+            ["payables.id"],
+            name=op.f("fk_tax_documents_payable_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["refund_id"],
+            ["refunds.id"],
+            name=op.f("fk_tax_documents_refund_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_tax_documents_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tax_documents")),
+        sa.UniqueConstraint(
+            "merchant_id", "number", name=op.f("uq_tax_documents_merchant_id_number")
+        ),
+    )
+    with op.batch_alter_table("tax_documents", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_tax_documents_payable_id"), ["payable_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_tax_documents_transaction_id"), ["transaction_id"], unique=False
+        )
+        batch_op.create_index(
+            "uq_tax_documents_refund_id",
+            ["refund_id"],
+            unique=True,
+            sqlite_where=sa.text("refund_id IS NOT NULL"),
+            postgresql_where=sa.text("refund_id IS NOT NULL"),
+        )
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("tax_documents", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_tax_documents_refund_id",
+            sqlite_where=sa.text("refund_id IS NOT NULL"),
+            postgresql_where=sa.text("refund_id IS NOT NULL"),
+        )
+        batch_op.drop_index(batch_op.f("ix_tax_documents_transaction_id"))
+        batch_op.drop_index(batch_op.f("ix_tax_documents_payable_id"))
+
+    op.drop_table("tax_documents")
     with op.batch_alter_table("payout_entries", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_payout_entries_payout_id_created_at_id"))
 
@@ -995,6 +1095,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_members_merchant_id"))
 
     op.drop_table("members")
+    op.drop_table("document_counters")
     with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_auth_sessions_user_id"))
         batch_op.drop_index(batch_op.f("ix_auth_sessions_previous_token_hash"))

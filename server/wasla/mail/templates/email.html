@@ -32,7 +32,7 @@
           {% set row_style = "padding:10px 0;border-top:1px solid #E6E3DA;font-weight:600;color:#1A1A2E" if row.is_total else "padding:6px 0" %}
           <tr>
             <td style="color:#6B6558;{{ row_style }}">{{ row.label }}</td>
-            <td align="{{ end_side }}" style="{{ row_style }}">{{ row.value }}</td>
+            <td align="{{ end_side }}" style="white-space:pre-line;{{ row_style }}">{{ row.value }}</td>
           </tr>
           {% endfor %}
         </table>

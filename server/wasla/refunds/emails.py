@@ -1,0 +1,39 @@
+from wasla.database import db
+from wasla.formatting import format_date_time, format_money
+from wasla.i18n import _
+from wasla.mail.content import EmailButton, EmailContent, EmailRow
+from wasla.mail.models import OutboxEmail
+from wasla.mail.outbox import register_composer
+from wasla.refunds.models import Refund
+from wasla.tax_documents.queries import find_document
+
+REFUND_EMAIL = "refund"
+
+
+@register_composer(REFUND_EMAIL)
+def compose_refund_email(email: OutboxEmail) -> EmailContent:
+    refund = db.session.get_one(Refund, email.resource_id)
+    transaction, merchant = refund.transaction, refund.transaction.merchant
+    amount = format_money(refund.amount_minor, transaction.currency)
+    paragraphs = [_("It is on its way back to the card you paid with. Banks take up to 10 days.")]
+    if transaction.is_duplicate:
+        paragraphs.insert(0, _("This was paid twice, so the second payment was refunded."))
+    rows = [
+        EmailRow(_("Paid for"), transaction.title),
+        EmailRow(_("Paid on"), format_date_time(transaction.created_at, merchant.time_zone)),
+        EmailRow(_("Card ending"), transaction.last4 or ""),
+        EmailRow(
+            _("Original payment"), format_money(transaction.amount_minor, transaction.currency)
+        ),
+        EmailRow(_("This refund"), amount, is_total=True),
+    ]
+    credit_note = find_document(refund_id=refund.id)
+    return EmailContent(
+        merchant=merchant,
+        subject=_("Your refund of %(amount)s from %(name)s", amount=amount, name=merchant.name),
+        heading=_("Your refund"),
+        highlight=amount,
+        paragraphs=paragraphs,
+        rows=[row for row in rows if row.value],
+        button=EmailButton(_("Download the credit note"), credit_note.url) if credit_note else None,
+    )

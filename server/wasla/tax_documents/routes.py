@@ -1,0 +1,64 @@
+from typing import Any
+from uuid import UUID
+
+from flask import Response
+from flask_smorest import Blueprint
+from marshmallow import fields
+from sqlalchemy import or_
+
+from wasla.auth.guards import get_current_member, require_member
+from wasla.errors import FieldError
+from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
+from wasla.i18n import _
+from wasla.payments.queries import select_transactions
+from wasla.schemas import ApiSchema, Choice
+from wasla.tax_documents.models import DocumentKind, TaxDocument
+from wasla.tax_documents.pages import send_pdf
+from wasla.tax_documents.presentation import get_title
+from wasla.tax_documents.queries import find_payment_document, select_documents
+
+PDF_BODY = {"type": "string", "format": "binary"}
+
+blueprint = Blueprint("tax_documents", __name__, url_prefix="/tax-documents")
+
+
+class TaxDocumentQuerySchema(PageQuerySchema):
+    payable_id = fields.UUID(load_default=None)
+    transaction_id = fields.UUID(load_default=None)
+
+
+class TaxDocumentSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    kind = Choice(DocumentKind, required=True)
+    title = fields.Function(get_title, required=True, metadata={"type": "string"})
+    number = fields.String(required=True)
+    file_name = fields.String(required=True)
+    created_at = fields.DateTime(required=True)
+
+
+@blueprint.get("")
+@require_member
+@blueprint.arguments(TaxDocumentQuerySchema, location="query")
+@blueprint.response(200, build_page_schema(TaxDocumentSchema))
+def list_tax_documents(query: dict[str, Any]) -> Page[TaxDocument]:
+    """List the documents of one payable or one transaction, oldest first."""
+    member = get_current_member()
+    if query["transaction_id"]:
+        transaction = fetch_one(select_transactions(member), query["transaction_id"])
+        condition = TaxDocument.transaction_id == transaction.id
+        if document := find_payment_document(transaction):
+            condition = or_(condition, TaxDocument.id == document.id)
+    elif query["payable_id"]:
+        condition = TaxDocument.payable_id == query["payable_id"]
+    else:
+        raise FieldError("payableId", _("This field is required."))
+    statement = select_documents(member).where(condition)
+    return fetch_page(statement, TaxDocument.created_at, query, descending=False)
+
+
+@blueprint.get("/<uuid:document_id>/pdf")
+@require_member
+@blueprint.response(200, PDF_BODY, content_type="application/pdf")
+def download_tax_document(document_id: UUID) -> Response:
+    """Download a document as a PDF."""
+    return send_pdf(fetch_one(select_documents(get_current_member()), document_id))
