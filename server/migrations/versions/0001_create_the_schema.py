@@ -118,6 +118,50 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "daily_totals",
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "tap",
+                "qr",
+                "link",
+                "keyed",
+                "scanned",
+                "wallet",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payment_count", sa.BigInteger(), nullable=False),
+        sa.Column("pending_count", sa.BigInteger(), nullable=False),
+        sa.Column("gross_minor", sa.BigInteger(), nullable=False),
+        sa.Column("fee_minor", sa.BigInteger(), nullable=False),
+        sa.Column("refunded_minor", sa.BigInteger(), nullable=False),
+        sa.Column("tip_minor", sa.BigInteger(), nullable=False),
+        sa.Column("tax_minor", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_daily_totals_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "merchant_id",
+            "local_date",
+            "store_id",
+            "member_id",
+            "method",
+            name=op.f("pk_daily_totals"),
+        ),
+        sqlite_with_rowid=False,
+    )
+    op.create_table(
         "document_counters",
         sa.Column("merchant_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -703,6 +747,26 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("transactions", schema=None) as batch_op:
         batch_op.create_index(
+            "ix_transactions_by_member_id",
+            ["merchant_id", "member_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_transactions_by_method", ["merchant_id", "method", "created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_transactions_by_state",
+            ["merchant_id", "state", "created_at", "id"],
+            unique=False,
+            sqlite_where=sa.text("state != 'succeeded'"),
+            postgresql_where=sa.text("state != 'succeeded'"),
+        )
+        batch_op.create_index(
+            "ix_transactions_by_store_id",
+            ["merchant_id", "store_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
             "ix_transactions_customer_id",
             ["customer_id", "created_at"],
             unique=False,
@@ -1008,6 +1072,14 @@ def downgrade() -> None:
             sqlite_where=sa.text("customer_id IS NOT NULL"),
             postgresql_where=sa.text("customer_id IS NOT NULL"),
         )
+        batch_op.drop_index("ix_transactions_by_store_id")
+        batch_op.drop_index(
+            "ix_transactions_by_state",
+            sqlite_where=sa.text("state != 'succeeded'"),
+            postgresql_where=sa.text("state != 'succeeded'"),
+        )
+        batch_op.drop_index("ix_transactions_by_method")
+        batch_op.drop_index("ix_transactions_by_member_id")
 
     op.drop_table("transactions")
     with op.batch_alter_table("reminders", schema=None) as batch_op:
@@ -1096,6 +1168,7 @@ def downgrade() -> None:
 
     op.drop_table("members")
     op.drop_table("document_counters")
+    op.drop_table("daily_totals")
     with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_auth_sessions_user_id"))
         batch_op.drop_index(batch_op.f("ix_auth_sessions_previous_token_hash"))

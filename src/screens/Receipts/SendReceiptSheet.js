@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import * as yup from 'yup';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { FormField, inputKinds } from '../../components/TextField';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { emailRule } from '../../utils/validation';
+import { useReceiptSender } from './useReceiptSender';
+import { useShareReceipt } from './useShareReceipt';
+
+const validationSchema = yup.object({ toEmail: emailRule });
+
+function ReceiptForm({ transaction, initialEmail = '', onClose }) {
+  const { t } = useTranslation('receipts');
+  const isOnline = useIsOnline();
+  const { sendReceipt } = useReceiptSender(transaction.id);
+  const { shareReceipt, canShare } = useShareReceipt(transaction);
+  const form = useApiForm({
+    initialValues: { toEmail: initialEmail },
+    validationSchema,
+    async onSubmit({ toEmail }) {
+      await sendReceipt(toEmail.trim());
+      onClose();
+    },
+  });
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="toEmail"
+        label={t('email')}
+        hint={isOnline ? undefined : t('offline.required')}
+        icon="email-outline"
+        {...inputKinds.email}
+        // The address is the customer's, so the phone's own must not be suggested.
+        autoComplete="off"
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button
+        title={t('sendByEmail')}
+        disabled={!isOnline}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <Button
+        variant="text"
+        icon="share-variant-outline"
+        title={t('shareInstead')}
+        disabled={!canShare}
+        onPress={shareReceipt}
+      />
+    </>
+  );
+}
+
+export function SendReceiptSheet({ isOpen, onClose, ...formProps }) {
+  const { t } = useTranslation('receipts');
+  return (
+    <Sheet title={t('send')} isOpen={isOpen} onClose={onClose}>
+      <ReceiptForm onClose={onClose} {...formProps} />
+    </Sheet>
+  );
+}
