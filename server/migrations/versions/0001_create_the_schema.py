@@ -837,6 +837,41 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("email_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["email_id"],
+            ["outbox_emails.id"],
+            name=op.f("fk_receipts_email_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_receipts_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_receipts_transaction_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipts")),
+        sa.UniqueConstraint("email_id", name=op.f("uq_receipts_email_id")),
+    )
+    with op.batch_alter_table("receipts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_receipts_transaction_id_created_at_id"),
+            ["transaction_id", "created_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "refunds",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("merchant_id", sa.Uuid(), nullable=False),
@@ -1044,6 +1079,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_refunds_merchant_id_created_at"))
 
     op.drop_table("refunds")
+    with op.batch_alter_table("receipts", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_receipts_transaction_id_created_at_id"))
+
+    op.drop_table("receipts")
     with op.batch_alter_table("notes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_notes_transaction_id"))
         batch_op.drop_index(batch_op.f("ix_notes_payable_id"))

@@ -1,0 +1,88 @@
+"""The payer's receipt, and the emails that tell the business about a payment."""
+
+from wasla.checkout.summary import SummaryRow, build_summary_rows, isolate_text
+from wasla.checkout.wording import describe_payable
+from wasla.database import db
+from wasla.formatting import format_money
+from wasla.i18n import _
+from wasla.mail.content import EmailButton, EmailContent, EmailRow
+from wasla.mail.models import OutboxEmail
+from wasla.mail.outbox import register_composer
+from wasla.payments.models import Transaction
+from wasla.receipts.content import build_payment_rows, build_refund_rows
+from wasla.receipts.service import RECEIPT_EMAIL
+from wasla.receipts.urls import build_receipt_url
+
+PAID_EMAIL = "payable_paid"
+LATE_PAYMENT_EMAIL = "late_payment"
+DUPLICATE_PAYMENT_EMAIL = "duplicate_payment"
+
+
+def convert_to_email_rows(rows: list[SummaryRow]) -> list[EmailRow]:
+    return [EmailRow(row.label, row.value, is_total=row.style == "total") for row in rows]
+
+
+@register_composer(RECEIPT_EMAIL)
+def compose_receipt(email: OutboxEmail) -> EmailContent:
+    transaction = db.session.get_one(Transaction, email.resource_id)
+    merchant, payable = transaction.merchant, transaction.source
+    rows = [
+        *build_summary_rows(payable, transaction),
+        *build_refund_rows(transaction),
+        *build_payment_rows(transaction),
+    ]
+    thanks = _("Thank you for your payment to %(merchant)s.", merchant=isolate_text(merchant.name))
+    return EmailContent(
+        merchant=merchant,
+        subject=_("Your receipt from %(merchant)s", merchant=merchant.name),
+        heading=f"{_('Receipt')} · {isolate_text(describe_payable(payable))}",
+        highlight=format_money(transaction.amount_minor, transaction.currency),
+        paragraphs=[thanks, payable.note] if payable.note else [thanks],
+        rows=convert_to_email_rows(rows),
+        button=EmailButton(_("View receipt"), build_receipt_url(transaction)),
+    )
+
+
+def build_merchant_email(transaction: Transaction, heading: str, message: str) -> EmailContent:
+    amount = format_money(transaction.amount_minor, transaction.currency)
+    title = describe_payable(transaction.source)
+    rows = [SummaryRow(_("Payment for"), title)]
+    if payer := transaction.payer_name or transaction.payer_email:
+        rows.append(SummaryRow(_("Paid by"), payer))
+    if transaction.tip_minor:
+        rows.append(SummaryRow(_("Tip"), format_money(transaction.tip_minor, transaction.currency)))
+    return EmailContent(
+        subject=f"{heading}: {amount} · {title}",
+        heading=heading,
+        highlight=amount,
+        paragraphs=[message],
+        rows=convert_to_email_rows([*rows, *build_payment_rows(transaction)]),
+        footnote=_("Fees and full details are under Transactions in the Wasla app."),
+    )
+
+
+@register_composer(PAID_EMAIL)
+def compose_paid_email(email: OutboxEmail) -> EmailContent:
+    transaction = db.session.get_one(Transaction, email.resource_id)
+    message = _("A customer has paid %(merchant)s.", merchant=transaction.merchant.name)
+    return build_merchant_email(transaction, _("You've been paid"), message)
+
+
+@register_composer(LATE_PAYMENT_EMAIL)
+def compose_late_payment_email(email: OutboxEmail) -> EmailContent:
+    message = _(
+        "This payment went through after it had expired, been voided or shown as failed. "
+        "It is recorded and will be paid out. If you no longer want it, refund it in the app."
+    )
+    transaction = db.session.get_one(Transaction, email.resource_id)
+    return build_merchant_email(transaction, _("A payment arrived late"), message)
+
+
+@register_composer(DUPLICATE_PAYMENT_EMAIL)
+def compose_duplicate_payment_email(email: OutboxEmail) -> EmailContent:
+    message = _(
+        "This had already been paid when another payment went through. "
+        "We are refunding the second payment automatically, so you don't need to do anything."
+    )
+    transaction = db.session.get_one(Transaction, email.resource_id)
+    return build_merchant_email(transaction, _("A duplicate payment is being refunded"), message)
