@@ -340,6 +340,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_name", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("phone", sa.Text(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=False),
@@ -367,12 +368,12 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("customers", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_customers_merchant_id_name_id"),
-            ["merchant_id", "name", "id"],
-            unique=False,
+            batch_op.f("ix_customers_merchant_id_phone"), ["merchant_id", "phone"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_customers_merchant_id_phone"), ["merchant_id", "phone"], unique=False
+            batch_op.f("ix_customers_merchant_id_sort_name_id"),
+            ["merchant_id", "sort_name", "id"],
+            unique=False,
         )
 
     op.create_table(
@@ -1175,8 +1176,8 @@ def downgrade() -> None:
 
     op.drop_table("payables")
     with op.batch_alter_table("customers", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_customers_merchant_id_sort_name_id"))
         batch_op.drop_index(batch_op.f("ix_customers_merchant_id_phone"))
-        batch_op.drop_index(batch_op.f("ix_customers_merchant_id_name_id"))
 
     op.drop_table("customers")
     with op.batch_alter_table("stores", schema=None) as batch_op:

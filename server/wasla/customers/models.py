@@ -2,10 +2,12 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy.engine.default import DefaultExecutionContext
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wasla.database import MerchantEntity
-from wasla.search import Searchable
+from wasla.limits import MAX_NAME_LENGTH
+from wasla.search import Searchable, build_search_text
 
 
 class CustomerSource(StrEnum):
@@ -14,16 +16,26 @@ class CustomerSource(StrEnum):
     CHECKOUT = "checkout"
 
 
+def build_sort_name(name: str) -> str:
+    # Unicode decomposition can expand a name past PostgreSQL's limit for an index entry.
+    return build_search_text(name)[:MAX_NAME_LENGTH]
+
+
+def build_default_sort_name(context: DefaultExecutionContext) -> str:
+    return build_sort_name(context.get_current_parameters()["name"])  # type: ignore[no-untyped-call]
+
+
 class Customer(MerchantEntity, Searchable):
     __tablename__ = "customers"
     __table_args__ = (
         UniqueConstraint("merchant_id", "email"),
         Index(None, "merchant_id", "phone"),
-        Index(None, "merchant_id", "name", "id"),
+        Index(None, "merchant_id", "sort_name", "id"),
     )
 
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
     name: Mapped[str]
+    sort_name: Mapped[str] = mapped_column(default=build_default_sort_name)
     # Lower case.
     email: Mapped[str | None]
     # E.164.
@@ -32,3 +44,8 @@ class Customer(MerchantEntity, Searchable):
     address: Mapped[str] = mapped_column(default="")
     tax_number: Mapped[str | None]
     source: Mapped[CustomerSource]
+
+    def refresh_search_columns(self) -> None:
+        """Call after changing `name`, `email` or `phone`."""
+        self.sort_name = build_sort_name(self.name)
+        self.search_text = build_search_text(self.name, self.email, self.phone)

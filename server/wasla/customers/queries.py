@@ -1,13 +1,26 @@
+from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, func, or_, select
 
 from wasla.customers.models import Customer
+from wasla.customers.normalization import normalize_phone_query
 from wasla.database import db
 from wasla.errors import FieldError
 from wasla.i18n import _
 from wasla.payments.models import Transaction
+from wasla.payments.queries import select_transactions
+from wasla.search import match_search
 from wasla.team.models import Member, Role
+
+
+@dataclass(frozen=True)
+class LifetimePaid:
+    amount_minor: int
+    currency: str
+    payment_count: int
+    last_paid_at: datetime | None
 
 
 def select_customers(member: Member) -> Select[Customer]:
@@ -31,3 +44,20 @@ def resolve_customer(member: Member, customer_id: UUID | None) -> Customer | Non
     if customer is None:
         raise FieldError("customerId", _("This customer no longer exists. Choose another."))
     return customer
+
+
+def search_customers(member: Member, query: str) -> Select[Customer]:
+    search = normalize_phone_query(query, member.merchant.country)
+    return select_customers(member).where(match_search(Customer, search))
+
+
+def calculate_lifetime_paid(member: Member, customer: Customer) -> LifetimePaid:
+    """Sum the captured payments that `member` may see, net of refunds."""
+    kept_minor = Transaction.settlement_amount_minor - Transaction.settlement_refunded_minor
+    amount_minor, payment_count, last_paid_at = db.session.execute(
+        select_transactions(member)
+        .where(Transaction.customer_id == customer.id, Transaction.captured_at.is_not(None))
+        .with_only_columns(func.sum(kept_minor), func.count(), func.max(Transaction.captured_at))
+    ).one()
+    currency = member.merchant.settlement_currency
+    return LifetimePaid(int(amount_minor or 0), currency, payment_count, last_paid_at)

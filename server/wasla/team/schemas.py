@@ -1,6 +1,6 @@
 from marshmallow import fields
 
-from wasla.schemas import ApiSchema, Choice
+from wasla.schemas import ApiSchema, Choice, EmailAddress, Name, Text
 from wasla.team.models import MemberStatus, Role
 
 
@@ -13,3 +13,22 @@ class MemberSchema(ApiSchema):
     status = Choice(MemberStatus, required=True)
     all_stores = fields.Boolean(required=True)
     store_ids = fields.List(fields.UUID(), required=True)
+
+
+class MemberUpdateSchema(ApiSchema):
+    name = Text()
+    role = Choice(Role)
+    all_stores = fields.Boolean()
+    store_ids = fields.List(fields.UUID())
+
+
+class InvitationSchema(ApiSchema):
+    email = EmailAddress(required=True)
+    name = Text(load_default="")
+    role = Choice(Role, required=True)
+    all_stores = fields.Boolean(load_default=False)
+    store_ids = fields.List(fields.UUID(), load_default=list)
+
+
+class StoreInputSchema(ApiSchema):
+    name = Name(required=True)

@@ -1,0 +1,47 @@
+from wasla.database import db
+from wasla.i18n import _
+from wasla.mail.content import EmailContent, EmailRow
+from wasla.mail.models import OutboxEmail
+from wasla.mail.outbox import queue_email, register_composer
+from wasla.merchants.queries import select_stores
+from wasla.team.models import Member, MemberStatus, Role
+
+INVITATION_KIND = "invitation"
+
+
+def queue_invitation(member: Member) -> None:
+    queue_email(
+        INVITATION_KIND,
+        merchant_id=member.merchant_id,
+        resource_id=member.id,
+        to_email=member.email,
+        language=member.language,
+    )
+
+
+def describe_stores(member: Member) -> str:
+    if member.all_stores:
+        return _("All stores")
+    return " · ".join(store.name for store in db.session.scalars(select_stores(member)))
+
+
+@register_composer(INVITATION_KIND)
+def compose_invitation(email: OutboxEmail) -> EmailContent | None:
+    member = db.session.get(Member, email.resource_id)
+    if member is None or member.status is MemberStatus.REMOVED:
+        return None
+    business_name = member.merchant.name
+    return EmailContent(
+        merchant=member.merchant,
+        subject=_("Join %(business)s on Wasla", business=business_name),
+        heading=_("You're invited to the team"),
+        paragraphs=[
+            _("%(business)s uses Wasla to take payments.", business=business_name),
+            _("To join, install the Wasla app and sign in with %(email)s.", email=member.email),
+        ],
+        rows=[
+            EmailRow(_("Your role"), _("Manager") if member.role is Role.MANAGER else _("Staff")),
+            EmailRow(_("Your stores"), describe_stores(member)),
+        ],
+        footnote=_("If you weren't expecting this invitation, you can ignore it."),
+    )
