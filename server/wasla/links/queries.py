@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, func, or_, select
@@ -10,6 +10,8 @@ from wasla.clock import get_utc_now
 from wasla.customers.models import Customer
 from wasla.database import db
 from wasla.fetching import fetch_page
+from wasla.invoices.dates import Recurrence, get_local_today
+from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice
 from wasla.links.schemas import ListedType
 from wasla.notes.models import Note
 from wasla.payables.models import Payable, PayableState, PayableType
@@ -56,14 +58,24 @@ def select_listed_payables(member: Member, listed_type: ListedType | None) -> Se
     return statement.where(is_invoice if listed_type is ListedType.INVOICE else ~is_invoice)
 
 
-def match_current_state(state: PayableState) -> ColumnElement[bool]:
-    """The SQL equivalent of `Payable.current_state == state`."""
+def match_current_state(state: PayableState, today: date) -> ColumnElement[bool]:
+    """The SQL equivalent of `current_state == state`, on the merchant's date `today`."""
     now = get_utc_now()
     is_stored_active = Payable.state == PayableState.ACTIVE
     if state is PayableState.ACTIVE:
         return and_(is_stored_active, or_(Payable.expires_at.is_(None), Payable.expires_at > now))
     if state is PayableState.EXPIRED:
         return or_(Payable.state == state, and_(is_stored_active, Payable.expires_at <= now))
+
+    is_past_due = and_(
+        Payable.state.in_(NOT_YET_OVERDUE_STATES),
+        Invoice.recurrence == Recurrence.NONE,
+        Invoice.due_date < today,
+    )
+    if state is PayableState.OVERDUE:
+        return or_(Payable.state == state, is_past_due)
+    if state in NOT_YET_OVERDUE_STATES:
+        return and_(Payable.state == state, ~is_past_due)
     return Payable.state == state
 
 
@@ -115,7 +127,8 @@ def fetch_summary_page(
         .options(joinedload(Payable.customer))
     )
     if query["state"]:
-        statement = statement.where(match_current_state(query["state"]))
+        today = get_local_today(member.merchant.time_zone)
+        statement = statement.where(match_current_state(query["state"], today))
     page = fetch_page(statement, Payable.created_at, query)
     return SummaryPage(summarize_payables(page.items), page.next_cursor)
 

@@ -5,7 +5,7 @@ from typing import Any
 from marshmallow import fields
 
 from wasla.fetching import PageQuerySchema
-from wasla.invoices.models import Recurrence
+from wasla.invoices.schemas import InvoiceRowFieldsSchema
 from wasla.payables.documents import DocumentInputSchema
 from wasla.payables.models import PayableState
 from wasla.payables.schemas import DocumentSchema, PayableSchema
@@ -51,21 +51,13 @@ class LinkSchema(PaymentTotalsSchema, DocumentSchema):
     )
 
 
-class PayableRowSchema(PaymentTotalsSchema, PayableSchema):
-    """One row of Links & Invoices. The invoice fields are null for a link."""
+class PayableRowSchema(PaymentTotalsSchema, PayableSchema, InvoiceRowFieldsSchema):
+    """One row of Links & Invoices."""
 
     single_use = fields.Boolean(required=True)
     customer_name = fields.String(
         attribute="customer.name", required=True, allow_none=True, dump_default=None
     )
-    number = fields.String(required=True, allow_none=True, dump_default=None)
-    issue_date = fields.Date(required=True, allow_none=True, dump_default=None)
-    due_date = fields.Date(required=True, allow_none=True, dump_default=None)
-    recurrence = Choice(Recurrence, required=True, allow_none=True, dump_default=None)
-    recurrence_end = fields.Date(required=True, allow_none=True, dump_default=None)
-    recurrence_count = fields.Integer(required=True, allow_none=True, dump_default=None)
-    parent_invoice_id = fields.UUID(required=True, allow_none=True, dump_default=None)
-    period_index = fields.Integer(required=True, allow_none=True, dump_default=None)
 
 
 class ListedType(StrEnum):

@@ -1,0 +1,76 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import * as yup from 'yup';
+
+import { useAddNote } from '../../api/notes';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { FormField } from '../../components/TextField';
+import { showToast } from '../../components/Toast';
+import { useApiForm } from '../../hooks/useApiForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getRequiredMessage, noteRule } from '../../utils/validation';
+
+const validationSchema = yup.object({
+  body: noteRule.required(getRequiredMessage),
+});
+
+function NoteForm({ subject, unsavedNoteRef, onSaved }) {
+  const { t } = useTranslation('notes');
+  const isOnline = useIsOnline();
+  const addNote = useAddNote(subject);
+  const form = useApiForm({
+    initialValues: { body: unsavedNoteRef.current?.body ?? '' },
+    validationSchema,
+    async onSubmit() {
+      await addNote.mutateAsync(unsavedNoteRef.current);
+      unsavedNoteRef.current = null;
+      showToast(t('added'));
+      onSaved();
+    },
+  });
+
+  function changeBody(body) {
+    // The id changes with the text, so a retry of the same text adds one note.
+    unsavedNoteRef.current = { id: createUuid(), body };
+    form.setFieldValue('body', body);
+  }
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="body"
+        label={t('field')}
+        isLabelHidden
+        placeholder={t('placeholder')}
+        hint={isOnline ? t('hint') : t('offline.required')}
+        multiline
+        autoFocus
+        onChangeText={changeBody}
+      />
+      <Button
+        title={t('save')}
+        disabled={!isOnline}
+        isLoading={form.isSubmitting || addNote.isSuccess}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
+
+/** Adds an internal note to `transactionId` or `payableId`. Unsaved text is there on reopening. */
+export function AddNoteSheet({ isOpen, onClose, transactionId, payableId }) {
+  const { t } = useTranslation('notes');
+  const unsavedNoteRef = useRef(null);
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('add')}>
+      <NoteForm
+        subject={{ transactionId, payableId }}
+        unsavedNoteRef={unsavedNoteRef}
+        onSaved={onClose}
+      />
+    </Sheet>
+  );
+}
