@@ -4,12 +4,12 @@ import base64
 import json
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from marshmallow import Schema, fields
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Date, Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from wasla.column_types import UtcDateTime
@@ -43,7 +43,7 @@ def build_page_schema(item_schema: type[Schema]) -> type[Schema]:
     )
 
 
-def encode_cursor(sort_value: datetime | str, row_id: UUID) -> str:
+def encode_cursor(sort_value: date | str, row_id: UUID) -> str:
     return base64.urlsafe_b64encode(json.dumps([str(sort_value), str(row_id)]).encode()).decode()
 
 
@@ -52,6 +52,8 @@ def decode_cursor(cursor: str, sort_column: InstrumentedAttribute[Any]) -> tuple
         sort_text, row_id = json.loads(base64.urlsafe_b64decode(cursor))
         if isinstance(sort_column.type, UtcDateTime):
             return datetime.fromisoformat(sort_text), UUID(row_id)
+        if isinstance(sort_column.type, Date):
+            return date.fromisoformat(sort_text), UUID(row_id)
         return CONTROL_CHARACTERS.sub("", sort_text), UUID(row_id)
     except (ValueError, TypeError, AttributeError) as error:
         raise FieldError("cursor", _("This list has changed. Refresh it.")) from error
@@ -66,7 +68,8 @@ def fetch_page(
 ) -> Page[EntityT]:
     """Return one page of `statement`, ordered by (`sort_column`, id).
 
-    `sort_column` is a non-null datetime or text column; `page_query` is a loaded PageQuerySchema.
+    `sort_column` is a non-null datetime, date or text column; `page_query` is a loaded
+    PageQuerySchema.
     """
     id_column = statement.column_descriptions[0]["entity"].id
     if page_query["cursor"]:

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from flask import Blueprint, Response, abort, request
 
-from dev.sandbox import accounts, cards, payments
+from dev.sandbox import accounts, cards, payments, settlement
 from dev.sandbox.faults import get_faults, should_inject
 from dev.sandbox.json_bodies import read_body, render_json
 from dev.sandbox.rates import RATES_PER_USD
@@ -79,7 +79,9 @@ def get_account(account_id: str) -> Response:
 
 @blueprint.put("/accounts/<account_id>/bank-account")
 def set_bank_account(account_id: str) -> Response:
-    return render_json(accounts.set_bank_account(account_id, read_body(BankDetails)))
+    account = accounts.set_bank_account(account_id, read_body(BankDetails))
+    settlement.resend_failed_payouts(account_id)
+    return render_json(account)
 
 
 @blueprint.get("/accounts/<account_id>/payouts")

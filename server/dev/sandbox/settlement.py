@@ -121,3 +121,18 @@ def advance_payout_status(store: Store, payout: ProcessorPayout) -> ProcessorPay
     if bank_account.last4 == "0000":
         return replace(payout, status=PayoutStatus.FAILED, failure_code="account_closed")
     return replace(payout, status=PayoutStatus.PAID)
+
+
+def resend_failed_payouts(account_id: str) -> None:
+    with open_store() as store:
+        for record in store.list_records(PayoutRecord):
+            payout = record.payout
+            if payout.account_id == account_id and payout.status is PayoutStatus.FAILED:
+                record.payout = replace(
+                    payout,
+                    status=PayoutStatus.IN_TRANSIT,
+                    expected_date=get_account_date(store, account_id) + timedelta(days=1),
+                    failure_code=None,
+                )
+                store.save_record(record)
+                queue_event(store, "payout.updated", record.payout)

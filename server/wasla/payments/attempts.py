@@ -3,8 +3,9 @@
 import logging
 from dataclasses import asdict, dataclass
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from wasla.clock import get_utc_now
@@ -19,6 +20,7 @@ from wasla.gateway.interface import (
 )
 from wasla.i18n import _, get_language
 from wasla.idempotency import IdempotentRequest, find_replayed_row
+from wasla.merchants.models import Merchant
 from wasla.merchants.onboarding import require_payments_enabled
 from wasla.money.fees import calculate_fees
 from wasla.payables.models import Payable, PayableState
@@ -86,6 +88,15 @@ def build_in_progress_error() -> ConflictError:
     return ConflictError("request_in_progress", _("This payment is still being processed."))
 
 
+def lock_settlement_currency(merchant_id: UUID) -> str:
+    """Wait for a concurrent change of the settlement currency, and block a later one."""
+    return db.session.scalars(
+        select(Merchant.settlement_currency)
+        .where(Merchant.id == merchant_id)
+        .with_for_update(read=True, key_share=True)
+    ).one()
+
+
 def add_attempt(
     payable: Payable, details: AttemptDetails, request: IdempotentRequest
 ) -> Transaction:
@@ -120,7 +131,7 @@ def add_attempt(
         fixed_fee_minor=fees.fixed_fee_minor,
         fixed_fee_rate=fees.fixed_fee_rate,
         fx_fee_minor=fees.fx_fee_minor,
-        settlement_currency=payable.merchant.settlement_currency,
+        settlement_currency=lock_settlement_currency(payable.merchant_id),
         payer_name=payer_name,
         payer_email=payer_email,
         payer_language=get_language(),

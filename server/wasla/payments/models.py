@@ -10,6 +10,7 @@ from wasla.customers.models import Customer
 from wasla.database import build_partial_index
 from wasla.idempotency import IdempotentEntity, build_idempotency_index
 from wasla.merchants.models import Merchant, Store
+from wasla.money.arithmetic import divide_half_up
 from wasla.payables.models import Payable, PayableType
 from wasla.search import Searchable
 from wasla.team.models import Member
@@ -107,6 +108,10 @@ class Transaction(IdempotentEntity, Searchable):
     settlement_fee_minor: Mapped[int | None]
     settlement_net_minor: Mapped[int | None]
     settlement_refunded_minor: Mapped[int] = mapped_column(default=0)
+    # Shares of `settlement_amount_minor`, set at capture. The known fee excludes the network cost.
+    settlement_tip_minor: Mapped[int] = mapped_column(default=0)
+    settlement_tax_minor: Mapped[int] = mapped_column(default=0)
+    settlement_known_fee_minor: Mapped[int] = mapped_column(default=0)
     expected_payout_date: Mapped[date | None]
 
     payer_name: Mapped[str | None]
@@ -147,3 +152,7 @@ class Transaction(IdempotentEntity, Searchable):
     @property
     def refundable_minor(self) -> int:
         return self.amount_minor - self.reserved_refund_minor if self.is_captured else 0
+
+    def convert_to_settlement(self, part_minor: int) -> int:
+        """Convert `part_minor` of the charge currency at the rate of this payment's capture."""
+        return divide_half_up(part_minor * (self.settlement_amount_minor or 0), self.amount_minor)

@@ -8,7 +8,7 @@ from wasla.database import db, lock_row
 from wasla.gateway.interface import BalanceData, Payment, PaymentStatus
 from wasla.payables.models import PayableState
 from wasla.payments.models import Transaction, TransactionState
-from wasla.payments.signals import payment_captured
+from wasla.payments.signals import balance_recorded, payment_captured
 
 PAYOUT_DELAY = timedelta(days=2)
 # Balance data normally arrives by webhook; the reconciler asks only when it has not.
@@ -69,6 +69,11 @@ def record_capture(transaction: Transaction, payment: Payment) -> None:
     transaction.challenge_url = None
     transaction.captured_at = now
     transaction.settlement_amount_minor = payment.settlement_amount_minor
+    transaction.settlement_tip_minor = transaction.convert_to_settlement(transaction.tip_minor)
+    transaction.settlement_tax_minor = transaction.convert_to_settlement(transaction.tax_minor)
+    transaction.settlement_known_fee_minor = transaction.convert_to_settlement(
+        transaction.fee_minor + transaction.fx_fee_minor
+    )
     local_date = now.astimezone(transaction.merchant.time_zone).date()
     transaction.expected_payout_date = local_date + PAYOUT_DELAY
     transaction.reconcile_at = now + BALANCE_CHECK_DELAY
@@ -114,4 +119,5 @@ def apply_balance_data(balance: BalanceData) -> None:
         if balance.expected_payout_date:
             transaction.expected_payout_date = balance.expected_payout_date
         transaction.reconcile_at = None
+        balance_recorded.send(transaction)
     db.session.commit()
