@@ -73,7 +73,10 @@ export function TapToPayScreen({ navigation, route }) {
   const { appearance = 'stopped', icon, action } = STATUS_VIEWS[status];
   const title = t(`tap.${status}.title`);
   const message = t(`tap.${status}.message`, { currency: draft.currency });
-  const actions = { retry: tap.retryTap, openSettings: device.openSettings };
+  const actions = {
+    retry: tap.retryTap,
+    openSettings: () => device.openSettings('nfc'),
+  };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);

@@ -1,4 +1,9 @@
 import { KeyCardScreen } from './KeyCardScreen';
+import { ScanCardScreen } from './ScanCardScreen';
 import { TapToPayScreen } from './TapToPayScreen';
 
-export const screens = { KeyCard: KeyCardScreen, TapToPay: TapToPayScreen };
+export const screens = {
+  KeyCard: KeyCardScreen,
+  ScanCard: ScanCardScreen,
+  TapToPay: TapToPayScreen,
+};
