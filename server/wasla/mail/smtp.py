@@ -2,7 +2,8 @@
 
 import smtplib
 import ssl
-from email.utils import parseaddr
+from email.policy import SMTP
+from email.utils import formataddr, parseaddr
 
 from flask import current_app, render_template
 from flask_mail import Connection, Mail, Message
@@ -14,6 +15,7 @@ from wasla.merchants.models import DEFAULT_BRAND_COLOR
 
 # Sign-in codes are sent within a request, which the app abandons after 15 s.
 SMTP_TIMEOUT_SECONDS = 10
+MAX_SMTP_LINE_LENGTH = 998
 
 mail = Mail()
 
@@ -37,6 +39,13 @@ class VerifiedConnection(Connection):
         return host
 
 
+class UnfoldedMessage(Message):
+    """Python refolds a From header past 78 columns, and drops the quoting of its display name."""
+
+    def as_bytes(self) -> bytes:
+        return self._message().as_bytes(policy=SMTP.clone(max_line_length=MAX_SMTP_LINE_LENGTH))
+
+
 def build_message(to_email: str, content: EmailContent) -> Message:
     sender_name = content.merchant.name if content.merchant else _("Wasla")
     brand_color = content.merchant.brand_color if content.merchant else DEFAULT_BRAND_COLOR
@@ -46,9 +55,10 @@ def build_message(to_email: str, content: EmailContent) -> Message:
         "brand_color": brand_color,
         "brand_text_color": choose_text_color(brand_color),
     }
-    message = Message(
+    message = UnfoldedMessage(
         subject=" ".join(content.subject.split()),
-        sender=(sender_name, parseaddr(current_app.config["MAIL_DEFAULT_SENDER"])[1]),
+        # Flask-Mail does not quote the name in a (name, address) pair.
+        sender=formataddr((sender_name, parseaddr(current_app.config["MAIL_DEFAULT_SENDER"])[1])),
         recipients=[to_email],
         body=render_template("mail/templates/email.txt", **context),
         html=render_template("mail/templates/email.html", **context),
