@@ -1,13 +1,34 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { accountKeys } from './account';
 
 export const CACHE_STORAGE_KEY = 'wasla.queryCache';
 
 // Below the 24.8 days at which a JavaScript timer overflows.
 const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
 
+/** Refetches the mounted queries and marks the others stale. */
+export function invalidateServerData(queryClient) {
+  queryClient.invalidateQueries({ predicate: query => !query.meta?.isStatic });
+}
+
+/** Removes everything that was read as a member of a business. */
+export function removeBusinessData(queryClient) {
+  queryClient.removeQueries({
+    predicate: ({ queryKey, meta }) =>
+      !meta?.isStatic && queryKey[0] !== accountKeys.me[0],
+  });
+}
+
 export function createQueryClient() {
+  function recheckMembership(error) {
+    if (error.code === 'not_a_member') {
+      queryClient.invalidateQueries({ queryKey: accountKeys.me });
+    }
+  }
+
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
@@ -20,13 +41,11 @@ export function createQueryClient() {
       // A paused mutation would move money later, when nobody is watching.
       mutations: { networkMode: 'always', gcTime: 0 },
     },
-    // Any write can change any list or total, and only mounted queries refetch.
+    queryCache: new QueryCache({ onError: recheckMembership }),
     mutationCache: new MutationCache({
-      onSuccess: () => {
-        queryClient.invalidateQueries({
-          predicate: query => !query.meta?.isStatic,
-        });
-      },
+      // Any write can change any list or total.
+      onSuccess: () => invalidateServerData(queryClient),
+      onError: recheckMembership,
     }),
   });
   return queryClient;

@@ -1,9 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { AccountContext, useMe } from '../api/account';
 import { useCurrencies } from '../api/currencies';
+import { removeBusinessData } from '../api/queryCache';
 import { LaunchView } from '../components/LaunchView';
 import { Screen } from '../components/Screen';
 import { QueryFallback } from '../components/StateViews';
@@ -43,6 +46,15 @@ function ScreenStack({ screens }) {
 function SignedInNavigator() {
   const meQuery = useMe();
   const currenciesQuery = useCurrencies({ refetchOnMount: true });
+  const queryClient = useQueryClient();
+  const isWithoutBusiness = meQuery.data?.member === null;
+
+  useEffect(() => {
+    if (isWithoutBusiness) {
+      removeBusinessData(queryClient);
+    }
+  }, [isWithoutBusiness, queryClient]);
+
   const emptyQuery = [meQuery, currenciesQuery].find(query => !query.data);
   if (emptyQuery) {
     return (

@@ -81,7 +81,7 @@ def request_confirmation_code() -> None:
 def get_me() -> dict[str, Any]:
     """Describe the caller. `member` and `merchant` are null before onboarding."""
     user = get_current_user()
-    member = service.find_active_member(user.id)
+    member = service.find_or_activate_member(user)
     return {
         "user_id": user.id,
         "email": user.email,

@@ -23,12 +23,26 @@ def sign_in(email: str, code: str) -> TokenPair:
     user = db.session.scalar(select(User).filter_by(email=email)) or User(email=email)
     db.session.add(user)
     db.session.flush()
+    activate_member(user)
+    return create_session(user.id)
+
+
+def activate_member(user: User) -> None:
+    """Accept the user's invitation, if any, and store the language of their emails."""
     db.session.execute(
         update(Member)
-        .where(Member.email == email, Member.status != MemberStatus.REMOVED)
+        .where(Member.email == user.email, Member.status != MemberStatus.REMOVED)
         .values(user_id=user.id, status=MemberStatus.ACTIVE, language=get_language())
     )
-    return create_session(user.id)
+
+
+def find_or_activate_member(user: User) -> Member | None:
+    """A person who is invited while signed in without a business joins it at once."""
+    if member := find_active_member(user.id):
+        return member
+    activate_member(user)
+    db.session.commit()
+    return find_active_member(user.id)
 
 
 def find_active_member(user_id: UUID) -> Member | None:
