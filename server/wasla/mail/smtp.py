@@ -3,7 +3,7 @@
 import smtplib
 import ssl
 from email.policy import SMTP
-from email.utils import formataddr, parseaddr
+from email.utils import parseaddr, quote
 
 from flask import current_app, render_template
 from flask_mail import Connection, Mail, Message
@@ -55,10 +55,11 @@ def build_message(to_email: str, content: EmailContent) -> Message:
         "brand_color": brand_color,
         "brand_text_color": choose_text_color(brand_color),
     }
+    sender_address = parseaddr(current_app.config["MAIL_DEFAULT_SENDER"])[1]
     message = UnfoldedMessage(
         subject=" ".join(content.subject.split()),
         # Flask-Mail does not quote the name in a (name, address) pair.
-        sender=formataddr((sender_name, parseaddr(current_app.config["MAIL_DEFAULT_SENDER"])[1])),
+        sender=f'"{quote(sender_name)}" <{sender_address}>',
         recipients=[to_email],
         body=render_template("mail/templates/email.txt", **context),
         html=render_template("mail/templates/email.html", **context),
