@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors } from '../constants/colors';
 import { MAX_FONT_SCALE, fonts } from '../constants/fonts';
@@ -125,6 +125,9 @@ const styles = StyleSheet.create({
     textAlign: isRtl ? 'right' : 'left',
   },
   multilineInput: { minHeight: 104, textAlignVertical: 'top' },
-  leftToRight: { writingDirection: 'ltr' },
+  leftToRight: Platform.select({
+    android: { direction: 'ltr' },
+    default: { writingDirection: 'ltr' },
+  }),
   message: { marginHorizontal: 4 },
 });

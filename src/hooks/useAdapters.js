@@ -12,7 +12,7 @@ import { createContext, useContext } from 'react';
  * @typedef {object} Adapters
  * @property {{load(): Promise<?string>, save(value: string): Promise<void>, clear(): Promise<void>}} secureStorage
  * @property {{subscribe(listener: (isOnline: boolean) => void): () => void}} network
- * @property {{openSettings(): Promise<void>, restartInLanguage(language: 'en'|'ar'): void}} device
+ * @property {{openSettings(page?: 'nfc'): Promise<void>, restartInLanguage(language: 'en'|'ar'): void}} device
  * @property {{copyText(text: string): void}} clipboard
  * @property {object} share
  * @property {(content: {title: string, message: string}) => Promise<void>} share.shareText
