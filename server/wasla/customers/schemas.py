@@ -1,5 +1,6 @@
 from typing import Any
 
+from flask_smorest.fields import Upload
 from marshmallow import ValidationError, fields
 
 from wasla.customers.models import CustomerSource
@@ -62,3 +63,31 @@ class CustomerCreateSchema(CustomerUpdateSchema):
 
 class CustomerQuerySchema(PageQuerySchema):
     q = Text(load_default="")
+
+
+class ImportFileSchema(ApiSchema):
+    file = Upload(required=True)
+
+
+class DeviceContactSchema(ApiSchema):
+    """Content is validated per contact, so that a bad one is reported and the others import."""
+
+    name = fields.String(required=True)
+    emails = fields.List(fields.String(), load_default=list)
+    phones = fields.List(fields.String(), load_default=list)
+
+
+class ContactImportSchema(ApiSchema):
+    contacts = fields.List(fields.Nested(DeviceContactSchema), required=True)
+
+
+class SkippedRowSchema(ApiSchema):
+    row_number = fields.Integer(required=True)
+    name = fields.String(required=True)
+    reason = fields.String(required=True)
+
+
+class ImportReportSchema(ApiSchema):
+    added_count = fields.Integer(required=True)
+    merged_count = fields.Integer(required=True)
+    skipped_rows = fields.List(fields.Nested(SkippedRowSchema), required=True)
