@@ -1,11 +1,9 @@
 """The calendar rules of invoices, as pure functions of dates."""
 
 import calendar
-from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from enum import StrEnum
-from itertools import count
 from zoneinfo import ZoneInfo
 
 from wasla.clock import get_utc_now
@@ -67,9 +65,8 @@ class Schedule:
             period_date = add_months(self.issue_date, month_count)
         return period_date if period_date <= (self.recurrence_end or MAX_DATE) else None
 
-    def iterate_dates(self) -> Iterator[date]:
-        for period_index in count():
-            period_date = self.find_date(period_index)
-            if period_date is None:
-                return
-            yield period_date
+    def list_dates(self) -> list[date]:
+        dates: list[date] = []
+        while period_date := self.find_date(len(dates)):
+            dates.append(period_date)
+        return dates

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wasla.database import MerchantEntity, build_partial_index
-from wasla.invoices.dates import Recurrence, get_local_today
+from wasla.invoices.dates import Recurrence, Schedule, get_local_today
 from wasla.mail.models import EmailStatus, OutboxEmail
 from wasla.payables.models import Payable, PayableState, PayableType
 
@@ -76,7 +76,7 @@ class Invoice(Payable):
 
     __mapper_args__ = {"polymorphic_identity": PayableType.INVOICE}
 
-    # Assigned at Send, when it also becomes the title.
+    # Assigned at Send, when it also becomes the title of an invoice without one.
     number: Mapped[str | None]
     issue_date: Mapped[date] = mapped_column(nullable=True)
     due_date: Mapped[date] = mapped_column(nullable=True)
@@ -86,7 +86,8 @@ class Invoice(Payable):
 
     # The customer's details, copied for the last time at Send. They outlive the customer's row.
     recipient_name: Mapped[str] = mapped_column(nullable=True)
-    recipient_email: Mapped[str | None]
+    # Empty only on a draft whose customer has no email.
+    recipient_email: Mapped[str] = mapped_column(nullable=True)
     recipient_address: Mapped[str] = mapped_column(nullable=True)
     recipient_tax_number: Mapped[str | None]
 
@@ -132,9 +133,16 @@ class Invoice(Payable):
         return self.state
 
     @property
-    def delivery_email(self) -> str | None:
+    def schedule(self) -> Schedule:
+        return Schedule(
+            self.issue_date, self.recurrence, self.recurrence_end, self.recurrence_count
+        )
+
+    @property
+    def delivery_email(self) -> str:
         """The customer's current address, so that a corrected typo takes effect, else the copy."""
-        return (self.customer and self.customer.email) or self.recipient_email
+        current_email = self.customer.email if self.customer else None
+        return current_email or self.recipient_email
 
 
 def add_partial_index(name: str, *columns: str, where: str, unique: bool = False) -> None:

@@ -1,7 +1,127 @@
-from marshmallow import fields
+from datetime import date
+from typing import Any
 
-from wasla.invoices.dates import Recurrence
-from wasla.schemas import ApiSchema, Choice
+from flask_smorest.fields import Upload
+from marshmallow import ValidationError, fields, validate
+
+from wasla.fetching import PageQuerySchema
+from wasla.i18n import LANGUAGES, _
+from wasla.invoices.dates import MAX_DATE, MIN_DATE, Recurrence
+from wasla.invoices.details import TimelineEventType
+from wasla.invoices.models import ManualPaymentMethod, ReminderStatus
+from wasla.limits import MAX_ATTACHMENT_COUNT
+from wasla.mail.models import EmailStatus
+from wasla.payables.documents import DocumentInputSchema
+from wasla.payables.models import PayableState
+from wasla.payables.schemas import DocumentSchema, PayableSchema
+from wasla.schemas import ApiSchema, Between, Choice, Text
+
+MAX_RECURRENCE_COUNT = 520
+
+
+def validate_date(value: date) -> None:
+    if not MIN_DATE <= value <= MAX_DATE:
+        raise ValidationError(
+            _("Choose a date from %(min)s to %(max)s.", min=MIN_DATE.year, max=MAX_DATE.year)
+        )
+
+
+def validate_attachment_count(attachment_ids: list[Any]) -> None:
+    if len(attachment_ids) > MAX_ATTACHMENT_COUNT:
+        raise ValidationError(
+            _("An invoice can have up to %(limit)s attachments.", limit=MAX_ATTACHMENT_COUNT)
+        )
+
+
+class ClientIdSchema(ApiSchema):
+    id = fields.UUID(
+        load_default=None,
+        metadata={"description": "Client-generated. A repeated id returns the existing record."},
+    )
+
+
+class InvoiceInputSchema(DocumentInputSchema):
+    title = Text(load_default="", metadata={"description": "Defaults to the number, at Send."})
+    customer_id = fields.UUID(required=True)
+    issue_date = fields.Date(
+        load_default=None, validate=validate_date, metadata={"description": "Defaults to today."}
+    )
+    due_date = fields.Date(
+        load_default=None,
+        validate=validate_date,
+        metadata={"description": "Defaults to 14 days after the issue date."},
+    )
+    recurrence = Choice(Recurrence, load_default=Recurrence.NONE)
+    recurrence_end = fields.Date(load_default=None, validate=validate_date)
+    recurrence_count = fields.Integer(
+        load_default=None, strict=True, validate=Between(1, MAX_RECURRENCE_COUNT)
+    )
+    reminders_on = fields.Boolean(load_default=True)
+    language = fields.String(
+        load_default=None,
+        validate=validate.OneOf(LANGUAGES, error="Choose one of the options."),
+        metadata={"description": "Of the emails. Defaults to the request's language."},
+    )
+
+
+class InvoiceCreateSchema(ClientIdSchema, InvoiceInputSchema):
+    copied_attachment_ids = fields.List(
+        fields.UUID(),
+        load_default=list,
+        validate=validate_attachment_count,
+        metadata={"description": "Attachments of other invoices to attach to this one too."},
+    )
+
+
+class InvoiceQuerySchema(PageQuerySchema):
+    state = Choice(PayableState, load_default=None)
+    customer_id = fields.UUID(load_default=None)
+    parent_invoice_id = fields.UUID(load_default=None)
+    q = Text(load_default="")
+
+
+class ScheduleQuerySchema(ApiSchema):
+    issue_date = fields.Date(required=True, validate=validate_date)
+    recurrence = Choice(Recurrence, required=True)
+    recurrence_end = fields.Date(load_default=None, validate=validate_date)
+    recurrence_count = fields.Integer(load_default=None, validate=Between(1, MAX_RECURRENCE_COUNT))
+
+
+class RecurrenceDatesSchema(ApiSchema):
+    """`totalCount` and `lastDate` are null for a series without an end."""
+
+    dates = fields.List(fields.Date(), required=True, metadata={"description": "The first 12."})
+    total_count = fields.Integer(required=True, allow_none=True)
+    last_date = fields.Date(required=True, allow_none=True)
+
+
+class MarkPaidSchema(ApiSchema):
+    method = Choice(ManualPaymentMethod, required=True)
+
+
+class AttachmentUploadSchema(ApiSchema):
+    file = Upload(required=True)
+
+
+class AttachmentSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    file_name = fields.String(required=True)
+    mime = fields.String(required=True)
+    size_bytes = fields.Integer(required=True)
+
+
+class ReminderSchema(ApiSchema):
+    id = fields.UUID(required=True)
+    offset_days = fields.Integer(required=True)
+    send_at = fields.DateTime(required=True)
+    status = Choice(ReminderStatus, required=True)
+
+
+class TimelineEventSchema(ApiSchema):
+    type = Choice(TimelineEventType, required=True)
+    occurred_at = fields.DateTime(required=True)
+    to_email = fields.String(required=True, allow_none=True)
+    email_status = Choice(EmailStatus, required=True, allow_none=True)
 
 
 class InvoiceParentSchema(ApiSchema):
@@ -23,6 +143,36 @@ class InvoiceRowFieldsSchema(ApiSchema):
     next_issue_date = fields.Date(allow_none=True)
     period_index = fields.Integer(allow_none=True)
     parent = fields.Nested(InvoiceParentSchema, allow_none=True)
+
+
+class InvoiceSummarySchema(InvoiceRowFieldsSchema, PayableSchema):
+    parent_invoice_id = fields.UUID(required=True, allow_none=True)
+
+
+class InvoiceSchema(InvoiceSummarySchema, DocumentSchema):
+    recipient_email = fields.String(
+        attribute="delivery_email",
+        required=True,
+        metadata={"description": "Where emails go now. Empty on a draft without an address."},
+    )
+    language = fields.String(required=True)
+    reminders_on = fields.Boolean(required=True)
+    recurrence_end = fields.Date(required=True, allow_none=True)
+    recurrence_count = fields.Integer(required=True, allow_none=True)
+    sent_at = fields.DateTime(required=True, allow_none=True)
+    manual_payment_method = Choice(ManualPaymentMethod, required=True, allow_none=True)
+    attachments = fields.List(fields.Nested(AttachmentSchema), required=True)
+    reminders = fields.List(fields.Nested(ReminderSchema), required=True)
+    timeline = fields.List(fields.Nested(TimelineEventSchema), required=True)
+    children = fields.List(
+        fields.Nested(InvoiceSummarySchema),
+        required=True,
+        metadata={"description": "The latest 100 invoices of a series, newest first."},
+    )
+
+    def get_attribute(self, details: Any, attribute: str, default: Any) -> Any:
+        """Read an InvoiceDetails: its own fields from itself and the others from its invoice."""
+        return getattr(details if hasattr(details, attribute) else details.invoice, attribute)
 
 
 class InvoiceTotalsSchema(ApiSchema):

@@ -1,0 +1,126 @@
+from wasla.database import db
+from wasla.formatting import format_date, format_money
+from wasla.i18n import _, ngettext
+from wasla.invoices.dates import get_local_today
+from wasla.invoices.models import Invoice, Reminder
+from wasla.invoices.queries import INVOICE_EMAIL_KIND, REMINDER_EMAIL_KIND
+from wasla.invoices.reminders import is_deliverable
+from wasla.mail.content import EmailAttachment, EmailButton, EmailContent, EmailRow
+from wasla.mail.models import OutboxEmail
+from wasla.mail.outbox import register_composer
+from wasla.payables.models import PayableState
+from wasla.tax_documents.models import TaxDocument
+from wasla.tax_documents.pdf import render_pdf
+from wasla.tax_documents.presentation import (
+    build_email_rows,
+    get_title,
+    list_reference_rows,
+    list_total_rows,
+)
+from wasla.tax_documents.queries import find_document
+
+# Keeps the button near the top of the email; the PDF and the page list every item.
+MAX_ITEM_ROW_COUNT = 5
+
+
+def get_document(invoice: Invoice) -> TaxDocument:
+    document = find_document(payable_id=invoice.id)
+    if document is None:
+        raise LookupError(f"Invoice {invoice.id} was sent but has no tax document")
+    return document
+
+
+def list_item_rows(invoice: Invoice) -> list[EmailRow]:
+    rows = [
+        EmailRow(f"{item.qty} × {item.name}", format_money(item.total_minor, invoice.currency))
+        for item in invoice.items[:MAX_ITEM_ROW_COUNT]
+    ]
+    if other_items := invoice.items[MAX_ITEM_ROW_COUNT:]:
+        label = ngettext("%(num)s more item", "%(num)s more items", len(other_items))
+        total_minor = sum(item.total_minor for item in other_items)
+        rows.append(EmailRow(label, format_money(total_minor, invoice.currency)))
+    return rows
+
+
+def build_button(invoice: Invoice) -> EmailButton:
+    label = _("View and pay") if invoice.accepts_payment else _("View the invoice")
+    return EmailButton(label, f"{invoice.url}?lang={invoice.language}")
+
+
+def build_pdf_attachment(document: TaxDocument) -> EmailAttachment:
+    return EmailAttachment(document.file_name, "application/pdf", render_pdf(document))
+
+
+def describe_due_date(invoice: Invoice) -> str:
+    """The wording follows the day of delivery, which can be later than the scheduled day."""
+    day_count = (invoice.due_date - get_local_today(invoice.merchant.time_zone)).days
+    if day_count == 0:
+        return _("Invoice %(number)s is due today", number=invoice.number)
+    if day_count < 0:
+        return _("Invoice %(number)s is overdue", number=invoice.number)
+    return ngettext(
+        "Invoice %(number)s is due tomorrow",
+        "Invoice %(number)s is due in %(num)s days",
+        day_count,
+        number=invoice.number,
+    )
+
+
+@register_composer(INVOICE_EMAIL_KIND)
+def compose_invoice_email(email: OutboxEmail) -> EmailContent | None:
+    invoice = db.session.get_one(Invoice, email.resource_id)
+    if invoice.state is PayableState.VOID:
+        return None
+    document = get_document(invoice)
+    seller_name = document.content.seller.name
+    if invoice.state is PayableState.PAID:
+        introduction = _("Here is your copy of this invoice. It has been paid, thank you.")
+    else:
+        introduction = _(
+            "%(seller)s has sent you an invoice, due on %(date)s. A PDF copy is attached.",
+            seller=seller_name,
+            date=format_date(invoice.due_date),
+        )
+    file_names = [attachment.file_name for attachment in invoice.attachments]
+    return EmailContent(
+        merchant=invoice.merchant,
+        subject=_("Invoice %(number)s from %(seller)s", number=invoice.number, seller=seller_name),
+        heading=f"{get_title(document)} {invoice.number}",
+        highlight=format_money(invoice.amount_minor, invoice.currency),
+        paragraphs=[
+            _("Hello %(name)s,", name=invoice.recipient_name),
+            introduction,
+            *([invoice.note] if invoice.note else []),
+        ],
+        rows=build_email_rows(document) + list_item_rows(invoice) + list_total_rows(document),
+        button=build_button(invoice),
+        footnote="\n".join([_("Files on the invoice page:"), *file_names]) if file_names else "",
+        attachments=[build_pdf_attachment(document)],
+    )
+
+
+@register_composer(REMINDER_EMAIL_KIND)
+def compose_reminder_email(email: OutboxEmail) -> EmailContent | None:
+    reminder = db.session.get_one(Reminder, email.resource_id)
+    if not is_deliverable(reminder):
+        return None
+    invoice = reminder.invoice
+    document = get_document(invoice)
+    heading = describe_due_date(invoice)
+    amount = format_money(invoice.amount_minor, invoice.currency)
+    return EmailContent(
+        merchant=invoice.merchant,
+        subject=_("Reminder: %(heading)s", heading=heading),
+        heading=heading,
+        highlight=amount,
+        paragraphs=[
+            _("Hello %(name)s,", name=invoice.recipient_name),
+            _(
+                "This is a reminder about your invoice from %(seller)s. You can pay it online.",
+                seller=document.content.seller.name,
+            ),
+        ],
+        rows=[*list_reference_rows(document), EmailRow(_("Amount to pay"), amount, is_total=True)],
+        button=build_button(invoice),
+        footnote=_("If you have already paid, please ignore this reminder."),
+    )

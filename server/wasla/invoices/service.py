@@ -1,0 +1,144 @@
+"""The state changes of an invoice. Each locks the invoice first and checks afterwards."""
+
+from datetime import timedelta
+
+from sqlalchemy import select, update
+
+from wasla.clock import get_utc_now
+from wasla.database import db
+from wasla.errors import ConflictError, FieldError
+from wasla.i18n import _
+from wasla.invoices.dates import Recurrence, get_local_today
+from wasla.invoices.drafts import require_customer
+from wasla.invoices.issuing import (
+    copy_recipient,
+    issue_invoice,
+    queue_invoice_email,
+    update_search_text,
+)
+from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice, ManualPaymentMethod
+from wasla.invoices.queries import list_invoice_emails, lock_invoice
+from wasla.invoices.reminders import cancel_reminders
+from wasla.invoices.series import start_series
+from wasla.merchants.models import TIME_ZONES, Merchant
+from wasla.merchants.onboarding import require_payments_enabled
+from wasla.payables.models import PayableState
+from wasla.payables.pricing import validate_chargeable_amount
+from wasla.payables.service import lock_unpaid_payable, void_payable
+from wasla.rates.service import get_rates
+
+MAX_DAILY_EMAIL_COUNT = 10
+
+
+def require_not_void(invoice: Invoice) -> None:
+    if invoice.state is PayableState.VOID:
+        raise ConflictError("invoice_void", _("This invoice is void. Duplicate it to bill again."))
+
+
+def require_issued(invoice: Invoice) -> None:
+    """Raise unless `invoice` is a numbered invoice that is not void."""
+    require_not_void(invoice)
+    if invoice.state is PayableState.DRAFT:
+        raise ConflictError("invoice_not_sent", _("Send this invoice first."))
+    if invoice.is_template:
+        raise ConflictError("invoice_is_template", _("Choose one of the invoices in this series."))
+
+
+def send_invoice(invoice: Invoice) -> None:
+    """Send a draft, or start its series. An invoice that was sent already stays unchanged."""
+    get_rates()  # A cache miss calls the processor, which must not happen under the lock.
+    lock_invoice(invoice)
+    require_not_void(invoice)
+    if invoice.state is PayableState.DRAFT:
+        send_draft(invoice)
+    db.session.commit()
+
+
+def send_draft(invoice: Invoice) -> None:
+    require_payments_enabled(invoice.merchant)
+    customer = require_customer(invoice.customer)
+    if not customer.email:
+        message = _("Add an email address to this customer to send the invoice.")
+        raise FieldError("customerId", message, "customer_email_required")
+    validate_chargeable_amount(invoice.amount_minor, invoice.currency)
+    copy_recipient(invoice, customer)
+    if invoice.is_template:
+        update_search_text(invoice)
+        start_series(invoice)
+    else:
+        issue_invoice(invoice)
+
+
+def resend_invoice(invoice: Invoice) -> None:
+    require_payments_enabled(invoice.merchant)
+    lock_invoice(invoice)
+    require_issued(invoice)
+    window_start = get_utc_now() - timedelta(days=1)
+    email_count = sum(email.created_at > window_start for email in list_invoice_emails(invoice))
+    if email_count >= MAX_DAILY_EMAIL_COUNT:
+        message = _(
+            "An invoice can be emailed %(limit)s times a day. Share its link instead.",
+            limit=MAX_DAILY_EMAIL_COUNT,
+        )
+        raise ConflictError("resend_limit_reached", message)
+    queue_invoice_email(invoice)
+    db.session.commit()
+
+
+def void_invoice(invoice: Invoice) -> None:
+    """Void an unpaid invoice. For a template this stops future children only. Idempotent."""
+    lock_invoice(invoice)
+    if invoice.state is not PayableState.VOID:
+        void_payable(invoice)
+        invoice.voided_at = get_utc_now()
+        invoice.next_issue_date = None
+        cancel_reminders(invoice)
+    db.session.commit()
+
+
+def mark_invoice_paid(invoice: Invoice, method: ManualPaymentMethod) -> None:
+    """Record a payment that bypassed the processor, so it has no transaction and no fee.
+
+    Repeating the request with the same `method` changes nothing.
+    """
+    lock_invoice(invoice)
+    require_issued(invoice)
+    if invoice.manual_payment_method is not method:
+        lock_unpaid_payable(invoice)
+        invoice.state = PayableState.PAID
+        invoice.paid_at = get_utc_now()
+        invoice.manual_payment_method = method
+        cancel_reminders(invoice)
+    db.session.commit()
+
+
+def mark_invoice_viewed(invoice: Invoice) -> None:
+    """Move SENT to VIEWED in the caller's transaction; any other state stays."""
+    db.session.execute(
+        update(Invoice)
+        .where(
+            Invoice.id == invoice.id,
+            Invoice.state == PayableState.SENT,
+            Invoice.recurrence == Recurrence.NONE,
+        )
+        .values(state=PayableState.VIEWED)
+    )
+
+
+def mark_overdue_invoices() -> None:
+    for country, time_zone in TIME_ZONES.items():
+        is_in_country = select(Merchant.id).where(
+            Merchant.id == Invoice.merchant_id, Merchant.country == country
+        )
+        db.session.execute(
+            update(Invoice)
+            .where(
+                Invoice.state.in_(NOT_YET_OVERDUE_STATES),
+                Invoice.due_date < get_local_today(time_zone),
+                Invoice.recurrence == Recurrence.NONE,
+                is_in_country.exists(),
+            )
+            .values(state=PayableState.OVERDUE),
+            execution_options={"synchronize_session": False},
+        )
+        db.session.commit()
