@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../api/account';
+import { RowGroup } from '../../components/Card';
+import { FormField } from '../../components/TextField';
+import { spacing } from '../../constants/layout';
+import { CurrencyButton } from '../Documents/CurrencyButton';
+import {
+  CustomerNoteRow,
+  DiscountRow,
+  FormToggleRow,
+  ShippingRow,
+  StoreRow,
+  TaxRow,
+  TipsRow,
+} from '../Documents/DocumentRows';
+import { ItemsCard } from '../Documents/ItemsCard';
+import { NoteRow } from '../Documents/NoteRow';
+import { ExpiryRow } from './ExpiryRow';
+
+/** The inputs of a Formik `form` with LinkValues. A saved link's notes are on its detail screen. */
+export function LinkFields({ form, isNew }) {
+  const { t } = useTranslation('links');
+  const { stores } = useAccount();
+  const { singleUse, storeId } = form.values;
+  // A draft may name a store that the member has lost since.
+  const hasStoreChoice = stores.some(store => store.id !== storeId);
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <FormField
+          form={form}
+          name="title"
+          label={t('editor.title')}
+          isLabelHidden
+          placeholder={t('editor.titlePlaceholder')}
+          style={styles.title}
+        />
+        <CurrencyButton form={form} />
+      </View>
+      <ItemsCard form={form} />
+      <RowGroup>
+        <DiscountRow form={form} />
+        <TaxRow form={form} />
+        <TipsRow form={form} />
+        <ShippingRow form={form} />
+        <FormToggleRow
+          form={form}
+          name="singleUse"
+          icon="numeric-1-circle-outline"
+          title={t('singleUse')}
+          hint={singleUse ? undefined : t('editor.multiUseHint')}
+        />
+        <ExpiryRow form={form} />
+        <CustomerNoteRow form={form} />
+        {isNew && (
+          <NoteRow
+            form={form}
+            name="internalNote"
+            icon="lock-outline"
+            title={t('editor.internalNote')}
+            hint={t('editor.internalNoteHint')}
+          />
+        )}
+        {hasStoreChoice && <StoreRow form={form} />}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.smallGap,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTransactions } from '../../api/transactions';
+import { AppText, Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { SettingRow } from '../../components/SettingRow';
+import { SkeletonRows } from '../../components/Skeleton';
+import { TransactionRow } from '../../components/TransactionRow';
+import { spacing } from '../../constants/layout';
+import { useMoney } from '../../hooks/useMoney';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+
+const PAGE_SIZE = 5;
+
+function TotalsRow({ link }) {
+  const { t } = useTranslation('links');
+  const { formatMoney } = useMoney();
+  const { currency, paymentCount, paymentTotalMinor, refundedMinor } = link;
+  const refunded = formatMoney(refundedMinor, currency);
+  return (
+    <View accessible style={styles.totals}>
+      <View style={styles.count}>
+        <AppText variant="bodyStrong">
+          {paymentCount > 0
+            ? t('paymentCount', { count: paymentCount })
+            : t('detail.noPayments')}
+        </AppText>
+        {refundedMinor > 0 && (
+          <Caption>{t('detail.refunded', { amount: refunded })}</Caption>
+        )}
+      </View>
+      {paymentCount > 0 && (
+        <AppText variant="title">
+          {formatMoney(paymentTotalMinor, currency)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** The count and total of a link's payments, above every attempt to pay it. */
+export function LinkPayments({ link, refetchInterval }) {
+  const { t } = useTranslation('links');
+  const query = useTransactions(
+    { sourceId: link.id, limit: PAGE_SIZE },
+    { refetchInterval },
+  );
+  const { refetch } = query;
+  useRefetchOnFocus(refetch);
+  // The payment that closes a link also ends the polling.
+  useEffect(() => {
+    refetch();
+  }, [link.paymentCount, refetch]);
+  const isMissingPayments = !query.data && link.paymentCount > 0;
+
+  if (isMissingPayments && query.isLoading) {
+    return <SkeletonRows rowCount={2} />;
+  }
+  return (
+    <RowGroup>
+      <TotalsRow link={link} />
+      {isMissingPayments && (
+        <SettingRow
+          icon={query.isPaused ? 'cloud-off-outline' : 'refresh'}
+          title={t(query.isPaused ? 'offline.message' : 'errors.title')}
+          onPress={query.isPaused ? undefined : () => refetch()}
+        />
+      )}
+      {query.data?.map(transaction => (
+        <TransactionRow
+          key={transaction.id}
+          transaction={transaction}
+          showsDate
+        />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          title={t('detail.morePayments')}
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 14,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+  },
+  count: { flex: 1 },
+});
