@@ -12,6 +12,8 @@ from wasla.payments.models import Transaction
 from wasla.receipts.content import build_payment_rows, build_refund_rows
 from wasla.receipts.service import RECEIPT_EMAIL
 from wasla.receipts.urls import build_receipt_url
+from wasla.tax_documents.presentation import build_email_rows
+from wasla.tax_documents.queries import find_payment_document
 
 PAID_EMAIL = "payable_paid"
 LATE_PAYMENT_EMAIL = "late_payment"
@@ -31,6 +33,7 @@ def compose_receipt(email: OutboxEmail) -> EmailContent:
         *build_refund_rows(transaction),
         *build_payment_rows(transaction),
     ]
+    document = find_payment_document(transaction)
     thanks = _("Thank you for your payment to %(merchant)s.", merchant=isolate_text(merchant.name))
     return EmailContent(
         merchant=merchant,
@@ -38,7 +41,7 @@ def compose_receipt(email: OutboxEmail) -> EmailContent:
         heading=f"{_('Receipt')} · {isolate_text(describe_payable(payable))}",
         highlight=format_money(transaction.amount_minor, transaction.currency),
         paragraphs=[thanks, payable.note] if payable.note else [thanks],
-        rows=convert_to_email_rows(rows),
+        rows=convert_to_email_rows(rows) + (build_email_rows(document) if document else []),
         button=EmailButton(_("View receipt"), build_receipt_url(transaction)),
     )
 

@@ -170,6 +170,81 @@ img.logo {
 .status-icon.progress .icon {
   animation: spin 1s linear infinite;
 }
+
+.receipt-total {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+}
+.pill {
+  display: flex;
+  align-items: center;
+  gap: 4px;
+  padding: 4px 12px;
+  border-radius: 16px;
+  background: #efebe0;
+  color: #5c574b;
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+.pill.success {
+  background: #ddf5e7;
+  color: #0b6b45;
+}
+
+/* The partials of the invoices and tax_documents packages. */
+.invoice-details,
+.tax-document {
+  display: grid;
+  gap: 10px;
+  padding: 16px;
+  border: 1px solid #e9e6dd;
+  border-radius: 20px;
+  background: #fff;
+  font-size: 0.9375rem;
+}
+.tax-document dl {
+  display: grid;
+  gap: 10px;
+}
+:is(.invoice-details, .tax-document dl) > div {
+  display: flex;
+  justify-content: space-between;
+  gap: 16px;
+}
+:is(.invoice-details, .tax-document) dt {
+  flex: none;
+  color: var(--secondary);
+}
+:is(.invoice-details, .tax-document) dd {
+  text-align: end;
+}
+.tax-document h2 {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 16px;
+  font-size: 1rem;
+}
+.other-title {
+  color: var(--secondary);
+  font-weight: 400;
+}
+.tax-qr {
+  justify-self: center;
+}
+.tax-document a {
+  display: grid;
+  place-items: center;
+  min-height: 2.875rem;
+  border: 1px solid var(--border);
+  border-radius: 14px;
+  font-weight: 600;
+  text-decoration: none;
+}
+
 @keyframes draw {
   from {
     stroke-dashoffset: 24;

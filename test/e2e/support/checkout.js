@@ -26,6 +26,22 @@ const LABELS = {
 };
 const CHALLENGE_SECRETS = { code: '123456', password: 'sandbox' };
 
+/** Creates a link whose total is AED 113.40 unless `fields` change it. */
+function createLink(user, fields) {
+  return user.post('/links', {
+    title: 'Peony bouquet',
+    currency: 'AED',
+    items: [
+      { name: 'Peony stems', qty: 2, unitMinor: 5000 },
+      { name: 'Gift wrap', qty: 1, unitMinor: 2000 },
+    ],
+    discountType: 'pct',
+    discountValue: '10',
+    taxPct: '5',
+    ...fields,
+  });
+}
+
 function getCardFrame(page) {
   return page.frameLocator('#card-frame');
 }
@@ -106,6 +122,7 @@ function cancelChallenge(scope) {
 module.exports = {
   LABELS,
   cancelChallenge,
+  createLink,
   expectPaymentSuccess,
   fillCard,
   fillShippingAddress,

@@ -1,0 +1,152 @@
+"""The JSON endpoints that the payment page's script calls, and the 3-D Secure return page."""
+
+from contextlib import suppress
+from typing import Any
+from uuid import UUID
+
+from flask import Blueprint, Response, request
+from marshmallow import ValidationError
+
+from wasla.checkout import service
+from wasla.checkout.payers import read_payer
+from wasla.checkout.queries import find_payable_by_token, has_attempt_with_key
+from wasla.checkout.rendering import PUBLIC_HEADERS, render_public_page
+from wasla.checkout.schemas import AttemptCreateSchema, AttemptSchema, TipQuoteSchema
+from wasla.checkout.tips import parse_tip, quote_tip
+from wasla.database import db
+from wasla.errors import (
+    ApiError,
+    ErrorResponse,
+    ForbiddenError,
+    NotFoundError,
+    render_validation_error,
+)
+from wasla.gateway.interface import GatewayUnavailableError
+from wasla.i18n import _
+from wasla.idempotency import read_idempotent_request
+from wasla.limits import limiter
+from wasla.payables.models import Payable
+from wasla.payables.pricing import validate_amount_limit
+from wasla.payments import attempts
+from wasla.payments.models import Transaction, TransactionState
+
+# Against card testing. Successful payments do not count, so a busy link is never limited.
+FAILURES_PER_ADDRESS = "10 per 10 minutes"
+FAILURES_PER_LINK = "30 per 10 minutes"
+
+blueprint = Blueprint("checkout_attempts", __name__, url_prefix="/p/<token>")
+
+
+@blueprint.after_request
+def add_public_headers(response: Response) -> Response:
+    response.headers.update(PUBLIC_HEADERS)
+    return response
+
+
+@blueprint.before_request
+def refuse_preview_writes() -> None:
+    if request.method == "POST" and "preview" in request.args:
+        raise ForbiddenError("preview", _("This is a preview. Payments are turned off."))
+
+
+@blueprint.errorhandler(ValidationError)
+def render_invalid_body(error: ValidationError) -> ErrorResponse:
+    return render_validation_error({"json": error.messages})
+
+
+def fetch_payable(token: str) -> Payable:
+    payable = find_payable_by_token(token)
+    if payable is None:
+        raise NotFoundError
+    return payable
+
+
+def find_attempt(token: str, attempt_id: UUID) -> Transaction | None:
+    attempt = db.session.get(Transaction, attempt_id)
+    return attempt if attempt and attempt.source.token == token else None
+
+
+def fetch_own_attempt(token: str, attempt_id: UUID) -> Transaction:
+    attempt, payer = find_attempt(token, attempt_id), read_payer()
+    if attempt is None or payer is None or not payer.owns_attempt(attempt):
+        raise NotFoundError
+    return attempt
+
+
+def get_request_token() -> str:
+    return str((request.view_args or {})["token"])
+
+
+def is_replay() -> bool:
+    """A repeated request charges nothing new, and must learn its outcome even past a limit."""
+    payable, payer = find_payable_by_token(get_request_token()), read_payer()
+    key = request.headers.get("Idempotency-Key", "")
+    if payable is None or payer is None or not key.isprintable():
+        return False
+    return has_attempt_with_key(payable, payer.key_prefix + key)
+
+
+def reports_failure(response: Response) -> bool:
+    return (response.json or {}).get("state") == TransactionState.FAILED
+
+
+@blueprint.post("/opened")
+def mark_opened(token: str) -> Response:
+    service.mark_opened(fetch_payable(token))
+    return Response(status=204)
+
+
+@blueprint.get("/tip")
+def get_tip_quote(token: str) -> Any:
+    payable = fetch_payable(token)
+    if not (payable.accepts_payment or "preview" in request.args):
+        raise NotFoundError
+    quote = quote_tip(payable, parse_tip(request.args.get("amount", ""), payable.currency))
+    validate_amount_limit(quote.amount_minor, payable.currency)
+    return TipQuoteSchema().dump(quote)
+
+
+@blueprint.post("/attempts")
+@limiter.limit(FAILURES_PER_ADDRESS, deduct_when=reports_failure, exempt_when=is_replay)
+@limiter.limit(
+    FAILURES_PER_LINK,
+    key_func=get_request_token,
+    deduct_when=reports_failure,
+    exempt_when=is_replay,
+)
+def start_attempt(token: str) -> Any:
+    payable, payer = fetch_payable(token), read_payer()
+    if payer is None:
+        message = _("Allow cookies for this page, then reload it to pay.")
+        raise ApiError("cookies_required", message)
+    body = AttemptCreateSchema().load(request.get_json())
+    idempotent_request = payer.scope_request(read_idempotent_request(body))
+    return AttemptSchema().dump(service.start_attempt(payable, payer, body, idempotent_request))
+
+
+@blueprint.post("/attempts/<uuid:attempt_id>/refresh")
+def refresh_attempt(token: str, attempt_id: UUID) -> Any:
+    return AttemptSchema().dump(service.refresh_attempt(fetch_own_attempt(token, attempt_id)))
+
+
+@blueprint.post("/attempts/<uuid:attempt_id>/cancel")
+def cancel_attempt(token: str, attempt_id: UUID) -> Any:
+    return AttemptSchema().dump(attempts.cancel_attempt(fetch_own_attempt(token, attempt_id)))
+
+
+@blueprint.get("/attempts/<uuid:attempt_id>/return")
+def show_challenge_return(token: str, attempt_id: UUID) -> Response:
+    """The challenge ends here, in the payment page's frame or in the app's sheet.
+
+    Whichever of those opened it fetches the outcome itself, so this page states none.
+    """
+    attempt = find_attempt(token, attempt_id)
+    if attempt is None:
+        return render_public_page("checkout/templates/not_found.html", status=404)
+    with suppress(GatewayUnavailableError):
+        attempts.confirm_attempt(attempt)
+    return render_public_page(
+        "checkout/templates/challenge_return.html",
+        merchant=attempt.merchant,
+        frame_ancestors="'self'",
+    )
