@@ -1,3 +1,5 @@
+import csv
+import io
 from contextlib import contextmanager
 
 from sqlalchemy import event
@@ -51,3 +53,11 @@ def record_queries():
         yield queries
     finally:
         event.remove(db.engine, "before_cursor_execute", record_query)
+
+
+def read_export(client, headers=None, **query):
+    """Return the rows of the CSV file as dictionaries."""
+    response = client.get(
+        "/transactions/export", query_string=query, headers=headers, buffered=True
+    )
+    return list(csv.DictReader(io.StringIO(response.data.decode("utf-8-sig"), newline="")))

@@ -2,10 +2,12 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
+from sqlalchemy import Row, select
 from sqlalchemy.orm import Bundle, joinedload
 
+from wasla.database import db
 from wasla.fetching import Page, encode_cursor, fetch_one, fetch_page
+from wasla.merchants.models import Store
 from wasla.payables.models import Payable
 from wasla.payments.models import Transaction
 from wasla.payments.queries import select_transactions
@@ -40,3 +42,14 @@ def fetch_transaction_detail(member: Member, transaction_id: UUID) -> Transactio
         joinedload(Transaction.source).selectinload(Payable.items),
     )
     return fetch_one(statement, transaction_id)
+
+
+def fetch_store_names(merchant_id: UUID) -> dict[UUID, str]:
+    stores = db.session.scalars(select(Store).filter_by(merchant_id=merchant_id))
+    return {store.id: store.name for store in stores}
+
+
+def fetch_member_names(merchant_id: UUID) -> dict[UUID, str]:
+    """Removed members are included, because their payments remain."""
+    members = db.session.scalars(select(Member).filter_by(merchant_id=merchant_id))
+    return {member.id: member.display_name for member in members}
