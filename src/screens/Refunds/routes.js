@@ -1,1 +1,3 @@
-export const screens = {};
+import { RefundScreen } from './RefundScreen';
+
+export const screens = { Refund: RefundScreen };

@@ -1,1 +1,7 @@
-export const screens = {};
+import { SummaryScreen } from './SummaryScreen';
+import { TransactionDetailScreen } from './TransactionDetailScreen';
+
+export const screens = {
+  TransactionDetail: TransactionDetailScreen,
+  TransactionSummary: SummaryScreen,
+};

@@ -1,0 +1,146 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../api/account';
+import { useTransaction } from '../../api/transactions';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ScreenHeader } from '../../components/Header';
+import { HeroAmount } from '../../components/HeroAmount';
+import { IconButton } from '../../components/IconButton';
+import { PaymentBreakdown } from '../../components/PaymentBreakdown';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { QueryContent, getVisibleData } from '../../components/StateViews';
+import { TaxDocumentRows } from '../../components/TaxDocumentRows';
+import { TransactionStatePill } from '../../components/TransactionRow';
+import { colors } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
+import { useDates } from '../../hooks/useDates';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { NoteHistory } from '../Notes/NoteHistory';
+import { ReceiptHistory } from '../Receipts/ReceiptHistory';
+import { SendReceiptButton } from '../Receipts/SendReceiptButton';
+import { useShareReceipt } from '../Receipts/useShareReceipt';
+import { RefundHistory } from '../Refunds/RefundHistory';
+import { UnconfirmedRefundBanner } from '../Refunds/UnconfirmedRefund';
+import { OutcomeBanner } from './OutcomeBanner';
+import { PayerCard, TransactionFacts } from './TransactionFacts';
+
+function ShareReceiptButton({ transaction }) {
+  const { t } = useTranslation('receipts');
+  const { shareReceipt, canShare } = useShareReceipt(transaction);
+  return (
+    <IconButton
+      icon="share-variant-outline"
+      label={t('share')}
+      disabled={!canShare}
+      onPress={shareReceipt}
+    />
+  );
+}
+
+function HeaderSummary({ transaction }) {
+  const { formatDateTime } = useDates();
+  return (
+    <>
+      <HeroAmount
+        amountMinor={transaction.amountMinor}
+        currency={transaction.currency}
+      />
+      <View style={styles.status}>
+        <TransactionStatePill state={transaction.state} />
+        <AppText variant="caption" color={colors.textOnDark}>
+          {formatDateTime(transaction.createdAt)}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+function TransactionContent({ transaction }) {
+  const { t } = useTranslation('transactions');
+  const { can } = useAccount();
+  const isOnline = useIsOnline();
+  const isCaptured = Boolean(transaction.capturedAt);
+  return (
+    <>
+      {isCaptured && !isOnline && (
+        <Banner
+          tone="neutral"
+          icon="cloud-off-outline"
+          message={t('detail.offline')}
+        />
+      )}
+      <OutcomeBanner transaction={transaction} />
+      {can('refunds') && <UnconfirmedRefundBanner transaction={transaction} />}
+      <PayerCard transaction={transaction} />
+      <PaymentBreakdown transaction={transaction} items={transaction.items} />
+      {isCaptured && <RefundHistory transaction={transaction} />}
+      <NoteHistory transactionId={transaction.id} />
+      <TransactionFacts transaction={transaction} />
+      {isCaptured && <ReceiptHistory transaction={transaction} />}
+      {isCaptured && <TaxDocumentRows transactionId={transaction.id} />}
+    </>
+  );
+}
+
+export function TransactionDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('transactions');
+  const { can } = useAccount();
+  const isOnline = useIsOnline();
+  const queryClient = useQueryClient();
+  const query = useTransaction(route.params.id);
+  const transaction = getVisibleData(query);
+  const isCaptured = Boolean(transaction?.capturedAt);
+
+  // Notes, refunds, receipts and documents each have a query of their own.
+  const refetchSections = () =>
+    queryClient.refetchQueries({
+      type: 'active',
+      predicate: ({ meta }) => !meta?.isStatic,
+    });
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('detail.title')}
+        action={isCaptured && <ShareReceiptButton transaction={transaction} />}
+      >
+        {transaction && <HeaderSummary transaction={transaction} />}
+      </ScreenHeader>
+      <ScreenBody onRefresh={refetchSections}>
+        <QueryContent query={query}>
+          {data => <TransactionContent transaction={data} />}
+        </QueryContent>
+      </ScreenBody>
+      {isCaptured && (
+        <ScreenFooter>
+          {can('refunds') && transaction.refundableMinor > 0 && (
+            <Button
+              variant="secondary"
+              icon="arrow-u-left-top"
+              title={t('refunds:action')}
+              disabled={!isOnline}
+              onPress={() =>
+                navigation.navigate('Refund', { id: transaction.id })
+              }
+            />
+          )}
+          <SendReceiptButton transaction={transaction} />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.smallGap,
+  },
+});
