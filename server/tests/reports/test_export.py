@@ -51,7 +51,7 @@ def test_time_is_in_the_merchants_time_zone(client, sandbox, owner, clock):
 def test_text_never_becomes_a_formula(client, sandbox, owner, title, expected):
     create_payment(sandbox, owner, title=title)
 
-    assert read_export(client)[0]["Paid for"] == expected
+    assert read_export(client)[0]["What was sold"] == expected
 
 
 def test_payer_and_store_names_never_become_formulas(client, sandbox, owner):

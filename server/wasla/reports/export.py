@@ -90,7 +90,7 @@ def list_headers() -> list[str]:
         _("Date and time"),
         _("Payment status"),
         _("Paid by"),
-        _("Paid for"),
+        _("What was sold"),
         _("Payer name"),
         _("Payer email"),
         _("Card used"),
