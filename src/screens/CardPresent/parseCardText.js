@@ -18,16 +18,15 @@ const DIGITS_BY_LOOKALIKE = {
 };
 const MIN_JOINED_LENGTH = 15;
 const MAX_NUMBER_LENGTH = 19;
-const DATE_PATTERN =
-  /(?:^|[^\d/-])(0[1-9]|1[0-2]) ?[/-] ?(?:20)?(\d\d)(?![\d/])/g;
+const DATE_PATTERN = /(?:^|[^\d/])(0[1-9]|1[0-2]) ?\/ ?(?:20)?(\d\d)(?![\d/])/g;
 
-/** Corrects lookalike letters in a word that has a digit, and leaves other words alone. */
+/** Corrects lookalike letters in a word that has a digit or is a group of zeros. */
 function correctWord(word) {
   const corrected = word.replace(
     /\D/g,
     character => DIGITS_BY_LOOKALIKE[character] ?? character,
   );
-  return /\d/.test(word) && /^[\d/-]+$/.test(corrected) ? corrected : word;
+  return /\d|^O+$/.test(word) && /^[\d/-]+$/.test(corrected) ? corrected : word;
 }
 
 /** Returns the digits of each run of numeric groups on a line, in reading order. */
