@@ -69,8 +69,9 @@ def lock_out_payments(merchant: Merchant) -> None:
     here avoids a deadlock on PostgreSQL. SQLite has one write lock, which the last call takes.
     """
     for model in (Payable, Transaction):
-        locked_rows = select(model.id).filter_by(merchant_id=merchant.id).with_for_update()
-        db.session.execute(select(func.count()).select_from(locked_rows.subquery()))
+        # FOR NO KEY UPDATE, the lock that `lock_row` takes.
+        rows = select(model.id).filter_by(merchant_id=merchant.id).with_for_update(key_share=True)
+        db.session.execute(select(func.count()).select_from(rows.subquery()))
     lock_merchant_exclusively(merchant)
 
 

@@ -1,5 +1,6 @@
-from flask import Blueprint, Response, make_response, render_template, send_file
+from flask import Blueprint, Response, send_file
 
+from wasla.checkout.rendering import render_public_page
 from wasla.merchants.logos import get_logo_path
 
 # Every upload gets a new URL; the limit is how long a removed logo may stay in caches.
@@ -16,6 +17,4 @@ def get_logo(storage_key: str) -> Response:
 @blueprint.get("/processor/return")
 def show_processor_return() -> Response:
     """The app intercepts this URL, so only someone who finishes in a browser sees the page."""
-    response = make_response(render_template("merchants/templates/processor_return.html"))
-    response.headers["Content-Security-Policy"] = "default-src 'none'; style-src 'unsafe-inline'"
-    return response
+    return render_public_page("merchants/templates/processor_return.html")

@@ -1,1 +1,15 @@
-export const screens = {};
+import { BrandingScreen } from './BrandingScreen';
+import { BusinessProfileScreen } from './BusinessProfileScreen';
+import { DefaultTaxScreen } from './DefaultTaxScreen';
+import { DeleteBusinessScreen } from './DeleteBusinessScreen';
+import { FeesScreen } from './FeesScreen';
+import { RemindersScreen } from './RemindersScreen';
+
+export const screens = {
+  Branding: BrandingScreen,
+  BusinessProfile: BusinessProfileScreen,
+  DefaultTax: DefaultTaxScreen,
+  DeleteBusiness: DeleteBusinessScreen,
+  Fees: FeesScreen,
+  Reminders: RemindersScreen,
+};

@@ -1,0 +1,151 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  useProcessorStatus,
+  useStartProcessorConnect,
+} from '../../api/merchant';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { ScreenHeader } from '../../components/Header';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { MessageState, QueryFallback } from '../../components/StateViews';
+import { getErrorMessage, showToast } from '../../components/Toast';
+import { colors } from '../../constants/colors';
+import { useAdapters } from '../../hooks/useAdapters';
+import { OnlineButton } from '../Settings/OnlineButton';
+import { ProcessorState } from './ProcessorState';
+
+function Spinner() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      aria-label={t('loading')}
+      size="large"
+      color={colors.goldOnLight}
+      style={styles.spinner}
+    />
+  );
+}
+
+/** The processor's own onboarding pages. */
+function ConnectPage({ onReturn, onRetry }) {
+  const { t } = useTranslation('onboarding');
+  const { WebPage } = useAdapters();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  const { mutate, data: session, error } = useStartProcessorConnect();
+  const [pageStatus, setPageStatus] = useState('loading');
+
+  useEffect(() => mutate(), [mutate]);
+
+  if (error || pageStatus === 'failed') {
+    return (
+      <MessageState
+        icon="cloud-off-outline"
+        tone="error"
+        title={t('connect.failedTitle')}
+        message={error ? getErrorMessage(error) : t('connect.failedMessage')}
+        actionLabel={t('actions.retry')}
+        onAction={onRetry}
+      />
+    );
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <View style={[styles.fill, { paddingBottom }]}>
+        {session && (
+          <WebPage
+            url={session.url}
+            returnUrl={session.returnUrl}
+            onReturn={onReturn}
+            onLoad={() => setPageStatus('loaded')}
+            onError={() => setPageStatus('failed')}
+          />
+        )}
+        {pageStatus === 'loading' && <Spinner />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The status after the processor's pages have returned. It closes once that is enabled. */
+function ConnectResult({ navigation, onReopen }) {
+  const { t } = useTranslation('onboarding');
+  const query = useProcessorStatus();
+  const status = query.isFetchedAfterMount ? query.data : undefined;
+
+  useEffect(() => {
+    if (status === 'enabled') {
+      showToast(t('connect.enabled'));
+      navigation.goBack();
+    }
+  }, [navigation, status, t]);
+
+  if (!status || status === 'enabled') {
+    return (
+      <View style={styles.fill}>
+        <QueryFallback query={query} skeleton={<Spinner />} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <ScreenBody>
+        <ProcessorState status={status} />
+        <Button
+          variant="text"
+          title={t('connect.finishLater')}
+          onPress={navigation.goBack}
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <OnlineButton
+          title={t(`processor.${status}.action`)}
+          onPress={onReopen}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function ProcessorConnectScreen({ navigation }) {
+  const { t } = useTranslation('onboarding');
+  const [hasReturned, setHasReturned] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('processor.title')}
+        action={
+          hasReturned ? null : (
+            <Chip
+              isOnDark
+              title={t('connect.later')}
+              onPress={() => navigation.goBack()}
+            />
+          )
+        }
+      />
+      {hasReturned ? (
+        <ConnectResult
+          navigation={navigation}
+          onReopen={() => setHasReturned(false)}
+        />
+      ) : (
+        <ConnectPage
+          key={retryCount}
+          onReturn={() => setHasReturned(true)}
+          onRetry={() => setRetryCount(retryCount + 1)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});
