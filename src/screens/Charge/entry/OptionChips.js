@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Chip } from '../../../components/Chip';
+import { spacing } from '../../../constants/layout';
+import { formatPercentage } from '../../../utils/money';
+import { CustomerSheet } from '../../Customers/CustomerSheet';
+import { TaxSheet } from '../../Documents/TaxSheet';
+import { useFormTaxPct, useFormValue } from './chargeForm';
+import { NoteSheet } from './NoteSheet';
+import { TipSheet } from './TipSheet';
+
+/** The note, customer, tax and tip of the sale, each with its sheet. */
+export function OptionChips({ form }) {
+  const { t } = useTranslation('charge');
+  const note = useFormValue(form, 'note');
+  const customer = useFormValue(form, 'customer');
+  const tip = useFormValue(form, 'tip');
+  const taxPct = useFormTaxPct(form);
+  const [openSheetName, setOpenSheetName] = useState(null);
+
+  const hasTax = Number(taxPct) > 0;
+  const getChipProps = (name, icon, isSelected) => ({
+    icon: isSelected ? 'check' : icon,
+    isOnDark: true,
+    isSelected,
+    style: styles.chip,
+    onPress: () => setOpenSheetName(name),
+  });
+  const getSheetProps = name => ({
+    isOpen: openSheetName === name,
+    onClose: () => setOpenSheetName(null),
+  });
+
+  return (
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          title={t('note.title')}
+          {...getChipProps('note', 'note-text-outline', note !== '')}
+        />
+        <Chip
+          title={customer?.name ?? t('customer')}
+          {...getChipProps('customer', 'account-outline', customer !== null)}
+        />
+        <Chip
+          title={
+            hasTax
+              ? t('breakdown.tax', { percentage: formatPercentage(taxPct) })
+              : t('tax')
+          }
+          {...getChipProps('tax', 'percent-outline', hasTax)}
+        />
+        <Chip
+          title={t('breakdown.tip')}
+          {...getChipProps('tip', 'hand-coin-outline', tip !== null)}
+        />
+      </ScrollView>
+      <NoteSheet form={form} {...getSheetProps('note')} />
+      <CustomerSheet
+        selectedId={customer?.id}
+        onSelect={selected => form.updateValues({ customer: selected })}
+        {...getSheetProps('customer')}
+      />
+      <TaxSheet
+        value={taxPct}
+        onChange={value => form.updateValues({ taxPct: value })}
+        {...getSheetProps('tax')}
+      />
+      <TipSheet form={form} {...getSheetProps('tip')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  chips: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gap,
+    justifyContent: 'center',
+    gap: 6,
+  },
+  chip: { maxWidth: 150 },
+});

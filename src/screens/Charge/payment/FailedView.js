@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Caption } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { colors } from '../../../constants/colors';
+import { METHOD_ICONS } from '../../../constants/payments';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { describeCard, describeFailure } from '../../../utils/paymentText';
+import { isCardMethod } from '../tracking/paymentStatus';
+import { ResultLayout } from './ResultLayout';
+
+function useExplanation({ charge, refusal }, status) {
+  const { t } = useTranslation('charge');
+  if (status === 'failed') {
+    const { transaction } = charge;
+    return {
+      ...describeFailure(transaction.failureCode),
+      code: transaction.failureCode,
+      card: describeCard(transaction),
+    };
+  }
+  return {
+    title: t(`result.${status}.title`),
+    advice:
+      status === 'refused' ? refusal.message : t(`result.${status}.advice`),
+  };
+}
+
+function RetryButtons({ method, onSwitchMethod, onChooseMethod }) {
+  const { t } = useTranslation('charge');
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!isOnline && <Caption isCentered>{t('offlineReason')}</Caption>}
+      <Button
+        icon={METHOD_ICONS[method]}
+        title={t(isCardMethod(method) ? 'result.otherCard' : 'actions.retry')}
+        disabled={!isOnline}
+        onPress={() => onSwitchMethod(method)}
+      />
+      <Button
+        variant="secondary"
+        title={t('otherMethod')}
+        onPress={onChooseMethod}
+      />
+    </>
+  );
+}
+
+/** A payment that ended without money, or whose outcome this member can no longer see. */
+export function FailedView({ payment, status, onFinish, ...retryProps }) {
+  const { t } = useTranslation('charge');
+  const { draft, method } = payment;
+  const { title, advice, code, card } = useExplanation(payment, status);
+  const isUnknown = status === 'unavailable';
+  const canRetry = status === 'failed' || status === 'refused';
+
+  return (
+    <ResultLayout
+      tone={isUnknown ? 'dark' : 'error'}
+      symbol={
+        <Icon
+          name={isUnknown ? 'help' : 'close'}
+          size={32}
+          color={isUnknown ? colors.ink : colors.error}
+        />
+      }
+      title={t(`statuses.${status}`)}
+      amountMinor={draft.totalMinor}
+      currency={draft.currency}
+      caption={card}
+      footer={
+        <>
+          {canRetry && <RetryButtons method={method} {...retryProps} />}
+          <Button
+            variant={canRetry ? 'text' : 'primary'}
+            title={t('result.backToKeypad')}
+            onPress={onFinish}
+          />
+        </>
+      }
+    >
+      <Card style={styles.explanation}>
+        <AppText variant="title" isCentered>
+          {title}
+        </AppText>
+        <AppText isCentered>{advice}</AppText>
+        {code ? <Caption isCentered>{code}</Caption> : null}
+      </Card>
+      {payment.isCardUnused && (
+        <Banner
+          tone="info"
+          icon="information-outline"
+          message={t('result.otherAttemptFailed')}
+        />
+      )}
+    </ResultLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { gap: 6 },
+});

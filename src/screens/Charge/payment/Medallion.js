@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../../../constants/colors';
+import { radii } from '../../../constants/layout';
+
+/** A disc inside a halo, around the symbol of a payment's state. */
+export function Medallion({ size = 66, color = colors.white, children }) {
+  const disc = { width: size, height: size, backgroundColor: color };
+  return (
+    <View aria-hidden style={[styles.halo, { padding: size / 5 }]}>
+      <View style={[styles.disc, disc]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  halo: { borderRadius: radii.pill, backgroundColor: colors.haloOnDark },
+  disc: {
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
