@@ -57,6 +57,7 @@ export function PagedList({
   header,
   empty,
   onRefresh = query.refetch,
+  onScroll,
 }) {
   const paddingBottom = useContentInset();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -95,6 +96,7 @@ export function PagedList({
       // New rows arrive at the top and must be seen.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
+      onScroll={onScroll}
       {...refreshProps}
     />
   );

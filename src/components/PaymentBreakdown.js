@@ -13,8 +13,12 @@ export function AmountRows({ totals, items = [] }) {
   const format = amountMinor =>
     money.formatAmount(amountMinor, totals.currency);
   const percentage = formatPercentage(totals.taxPct);
+  const discountLabel =
+    totals.discountType === 'pct'
+      ? `${t('breakdown.discount')} ${formatPercentage(totals.discountValue)}`
+      : t('breakdown.discount');
   const adjustments = [
-    [t('breakdown.discount'), -totals.discountMinor],
+    [discountLabel, -totals.discountMinor],
     [t('breakdown.tax', { percentage }), totals.taxMinor],
     [t('breakdown.tip'), totals.tipMinor],
   ].filter(([, amountMinor]) => amountMinor);
