@@ -24,9 +24,9 @@ process.env.PYTHONUNBUFFERED = '1';
 
 const celery = `${PYTHON} -m celery --quiet --app dev.app:celery`;
 const pythonCommands = {
-  api: `${PYTHON} -m gunicorn dev.app:app --bind 127.0.0.1:${ports.api} --threads 16 --graceful-timeout 1 --log-level warning${hasBundlers ? ' --reload' : ''}`,
+  api: `${PYTHON} -m gunicorn dev.app:app --bind 127.0.0.1:${ports.api} --workers 1 --graceful-timeout 1 --log-level warning${hasBundlers ? ' --reload' : ''}`,
   worker: `${celery} worker --pool solo --without-mingle --without-gossip --without-heartbeat`,
-  beat: `${celery} beat --scheduler celery.beat:Scheduler`,
+  beat: `${celery} beat`,
   sandbox: `${PYTHON} -m dev.sandbox`,
 };
 const nodeCommands = {

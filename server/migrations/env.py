@@ -6,6 +6,7 @@ from alembic import context
 from sqlalchemy import TypeDecorator
 
 from wasla.database import db
+from wasla.search import is_model_object
 
 
 def render_item(item_type: str, item: Any, _context: Any) -> str | Literal[False]:
@@ -26,6 +27,7 @@ with db.engine.connect() as connection:
         target_metadata=db.metadata,
         render_as_batch=True,
         render_item=render_item,
+        include_name=is_model_object,
     )
     with context.begin_transaction():
         context.run_migrations()

@@ -4,19 +4,19 @@ The database is SQLite, or a temporary database on the server that TEST_DATABASE
 """
 
 import os
-from uuid import uuid4
 
 import flask_migrate
 import pytest
 from aiosmtpd.controller import Controller
 from hypothesis import settings
-from sqlalchemy import create_engine, make_url, text
+from sqlalchemy import make_url
 
 from dev.sandbox.app import create_sandbox
 from dev.sandbox.faults import Faults
 from dev.settings import build_environment
 from tests.support import factories
 from tests.support.api_client import ApiClient
+from tests.support.production_stack import create_database
 from tests.support.sandbox import SandboxClient
 from tests.support.servers import Inbox, find_free_port, serve_wsgi_app
 from wasla.app import create_app
@@ -33,15 +33,9 @@ settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url(tmp_path_factory):
-    server_url = os.environ.get("TEST_DATABASE_URL")
-    if not server_url:
-        yield f"sqlite:///{tmp_path_factory.mktemp('database')}/wasla.sqlite3"
-        return
-    database_name = f"wasla_test_{uuid4().hex}"
-    with create_engine(server_url, isolation_level="AUTOCOMMIT").connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {database_name}"))
-        yield make_url(server_url).set(database=database_name).render_as_string(hide_password=False)
-        connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
+    directory = tmp_path_factory.mktemp("database")
+    with create_database(directory, os.environ.get("TEST_DATABASE_URL")) as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

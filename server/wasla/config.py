@@ -37,12 +37,13 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     if smtp_security not in ("starttls", "tls", "none"):
         raise ConfigurationError(f"SMTP_SECURITY is {smtp_security!r}; use starttls, tls or none")
 
+    broker_url = environment["CELERY_BROKER_URL"]
     return {
         "SECRET_KEY": environment["SECRET_KEY"],
         "PUBLIC_URL": environment["PUBLIC_URL"].rstrip("/"),
         "FILES_DIRECTORY": Path(environment["DATA_DIR"]).resolve() / "files",
         "SQLALCHEMY_DATABASE_URI": environment["DATABASE_URL"],
-        "CELERY_BROKER_URL": environment["CELERY_BROKER_URL"],
+        "CELERY_BROKER_URL": broker_url,
         "PROCESSOR_URL": environment["PROCESSOR_URL"].rstrip("/"),
         "PROCESSOR_SECRET_KEY": environment["PROCESSOR_SECRET_KEY"],
         "PROCESSOR_PUBLISHABLE_KEY": environment["PROCESSOR_PUBLISHABLE_KEY"],
@@ -54,7 +55,12 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USE_TLS": smtp_security == "starttls",
         "MAIL_USE_SSL": smtp_security == "tls",
         "MAIL_DEFAULT_SENDER": environment["MAIL_FROM"],
-        "RATELIMIT_STORAGE_URI": environment.get("RATE_LIMIT_STORAGE_URL", "memory://"),
+        "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
+        # Instances share rate limits through the broker's Redis. While it is down, each process
+        # counts by itself, so that sign-in and payments continue.
+        "RATELIMIT_STORAGE_URI": broker_url if broker_url.startswith("redis") else "memory://",
+        "RATELIMIT_STORAGE_OPTIONS": {"socket_connect_timeout": 1, "socket_timeout": 1},
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         # Upload routes raise this per request through `request.max_content_length`.
         "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
     }

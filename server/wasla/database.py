@@ -10,6 +10,7 @@ import sqlite3
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -22,6 +23,7 @@ from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 from wasla.clock import get_utc_now
 from wasla.column_types import DecimalText, UtcDateTime
 
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # Below the app's 15 s request timeout, so that the client receives the error response.
 SQLITE_BUSY_TIMEOUT_MS = 10_000
 
@@ -78,12 +80,16 @@ def build_partial_index(name: str, *columns: str, where: str, unique: bool = Fal
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 
+def is_sqlite() -> bool:
+    return db.engine.dialect.name == "sqlite"
+
+
 def init_database(app: Flask) -> None:
     # Parameters hold personal data, so they stay out of exception messages and logs.
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {"hide_parameters": True}
     db.init_app(app)
     with app.app_context():
-        if db.engine.dialect.name == "sqlite":
+        if is_sqlite():
             event.listen(db.engine, "connect", configure_sqlite_connection)
 
 
@@ -109,4 +115,4 @@ def lock_row(row: Entity) -> None:
 
 def build_insert(model: type[Base]) -> postgresql.Insert | sqlite.Insert:
     """Return an INSERT for `model` that supports ON CONFLICT on the connected database."""
-    return sqlite.insert(model) if db.engine.dialect.name == "sqlite" else postgresql.insert(model)
+    return sqlite.insert(model) if is_sqlite() else postgresql.insert(model)

@@ -37,6 +37,12 @@ def init_celery(app: Flask) -> None:
                 return self.run(*args, **kwargs)
 
     celery = Celery(app.name, task_cls=AppContextTask, broker=app.config["CELERY_BROKER_URL"])
-    celery.conf.update(task_ignore_result=True, beat_schedule=beat_schedule)
+    celery.conf.update(
+        task_ignore_result=True,
+        beat_schedule=beat_schedule,
+        # Beat keeps no state: every task scans for whatever is due.
+        beat_scheduler="celery.beat:Scheduler",
+        broker_connection_max_retries=None,
+    )
     celery.set_default()
     app.extensions["celery"] = celery

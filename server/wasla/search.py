@@ -1,15 +1,21 @@
-"""Substring search over a model's `search_text` column."""
+"""Substring search over a model's `search_text` column.
+
+A migration gives each searchable table a trigram index named `<table>_search`. PostgreSQL uses it
+for LIKE by itself; on SQLite it is an FTS5 table that `match_search` consults.
+"""
 
 import unicodedata
 
-from sqlalchemy import ColumnElement, and_, true
+from sqlalchemy import ColumnElement, and_, literal_column, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
-from wasla.database import Entity
+from wasla.database import Entity, db, is_sqlite
 from wasla.text import normalize_digits
 
 # NFKD already separates hamza and madda from alef, waw and yeh. These variants remain.
 ARABIC_VARIANTS = str.maketrans({"ة": "ه", "ى": "ي", "ی": "ي", "ک": "ك", "ٱ": "ا", "ـ": None})
+# Past this many matches, reading rows in list order fills a page sooner than sorting them all.
+MAX_CANDIDATE_COUNT = 2000
 
 
 class Searchable(Entity):
@@ -28,4 +34,24 @@ def build_search_text(*parts: str | None) -> str:
 def match_search(model: type[Searchable], query: str) -> ColumnElement[bool]:
     """Return the condition that `model.search_text` contains every word of `query`."""
     words = build_search_text(query).split()
-    return and_(true(), *(model.search_text.contains(word, autoescape=True) for word in words))
+    conditions = [model.search_text.contains(word, autoescape=True) for word in words]
+    if is_sqlite() and (row_ids := find_candidate_row_ids(model.__tablename__, words)) is not None:
+        conditions.append(literal_column(f"{model.__tablename__}.rowid").in_(row_ids))
+    return and_(true(), *conditions)
+
+
+def find_candidate_row_ids(table_name: str, words: list[str]) -> list[int] | None:
+    """Return the SQLite rows that have every trigram of `words`, or None if that is no filter."""
+    trigrams = {word[index : index + 3] for word in words for index in range(len(word) - 2)}
+    if not trigrams:
+        return None
+    row_ids = db.session.scalars(
+        text(f"SELECT rowid FROM {table_name}_search(:expression) LIMIT {MAX_CANDIDATE_COUNT}"),
+        {"expression": " ".join('"' + trigram.replace('"', '""') + '"' for trigram in trigrams)},
+    ).all()
+    return list(row_ids) if len(row_ids) < MAX_CANDIDATE_COUNT else None
+
+
+def is_model_object(name: str | None, _object_type: str, _parent_names: object) -> bool:
+    """Tell Alembic's autogenerate to leave the trigram indexes alone."""
+    return "_search" not in (name or "")

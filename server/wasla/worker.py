@@ -1,5 +1,15 @@
 """Production entry for the Celery worker and beat."""
 
+from typing import Any
+
+from celery.signals import setup_logging
+
+from wasla.operations.logs import configure_logging
 from wasla.wsgi import app
 
 celery = app.extensions["celery"]
+
+
+@setup_logging.connect
+def replace_celery_logging(**_arguments: Any) -> None:
+    configure_logging()
