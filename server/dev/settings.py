@@ -24,6 +24,7 @@ def build_environment(data_directory: Path = DATA_DIRECTORY) -> dict[str, str]:
     return {
         "SECRET_KEY": "development-key-that-signs-nothing-real",
         "PUBLIC_URL": API_URL,
+        "TRUSTED_PROXY_COUNT": "0",
         "DATA_DIR": str(data_directory),
         "DATABASE_URL": f"sqlite:///{data_directory}/wasla.sqlite3",
         "CELERY_BROKER_URL": f"sqla+sqlite:///{data_directory}/broker.sqlite3",

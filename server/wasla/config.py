@@ -9,6 +9,7 @@ from wasla.limits import MAX_JSON_BYTES
 REQUIRED_VARIABLES = (
     "SECRET_KEY",
     "PUBLIC_URL",
+    "TRUSTED_PROXY_COUNT",
     "DATA_DIR",
     "DATABASE_URL",
     "CELERY_BROKER_URL",
@@ -55,7 +56,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USE_TLS": smtp_security == "starttls",
         "MAIL_USE_SSL": smtp_security == "tls",
         "MAIL_DEFAULT_SENDER": environment["MAIL_FROM"],
-        "TRUSTED_PROXY_COUNT": int(environment.get("TRUSTED_PROXY_COUNT", "0")),
+        "TRUSTED_PROXY_COUNT": int(environment["TRUSTED_PROXY_COUNT"]),
         # Instances share rate limits through the broker's Redis. While it is down, each process
         # counts by itself, so that sign-in and payments continue.
         "RATELIMIT_STORAGE_URI": broker_url if broker_url.startswith("redis") else "memory://",

@@ -4,10 +4,10 @@ from typing import Any
 
 from celery.signals import setup_logging
 
+from wasla import wsgi
 from wasla.operations.logs import configure_logging
-from wasla.wsgi import app
 
-celery = app.extensions["celery"]
+celery = wsgi.app.extensions["celery"]
 
 
 @setup_logging.connect
