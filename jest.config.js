@@ -10,6 +10,6 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpJest.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|@gorhom|uuid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|@gorhom|@notifee|uuid))',
   ],
 };
