@@ -5,10 +5,12 @@ from flask_smorest import Blueprint
 
 from wasla.auth.guards import get_current_member, require_member
 from wasla.fetching import build_page_schema, fetch_one
-from wasla.links import queries, service
+from wasla.links import previews, queries, service
+from wasla.links.models import LinkPreview
 from wasla.links.schemas import (
     LinkCreateSchema,
     LinkInputSchema,
+    LinkPreviewSchema,
     LinkQuerySchema,
     LinkSchema,
     ListedType,
@@ -71,6 +73,15 @@ def void_link(link_id: UUID) -> queries.PayableSummary:
     link = fetch_link(link_id)
     service.void_link(link)
     return queries.summarize_payable(link)
+
+
+@blueprint.post("/link-previews")
+@require_member
+@blueprint.arguments(LinkInputSchema)
+@blueprint.response(201, LinkPreviewSchema)
+def create_link_preview(body: dict[str, Any]) -> LinkPreview:
+    """Return the URL of the customer's page for unsaved fields. It creates no link."""
+    return previews.create_preview(get_current_member(), body)
 
 
 @blueprint.get("/payables")

@@ -26,6 +26,10 @@ class LinkCreateSchema(LinkInputSchema):
     internal_note = NoteText(load_default="")
 
 
+class LinkPreviewSchema(ApiSchema):
+    url = fields.String(required=True)
+
+
 class PaymentTotalsSchema(ApiSchema):
     """Captured payments with their tips, in the payable's currency. Duplicates do not count."""
 
