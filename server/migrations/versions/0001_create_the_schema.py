@@ -377,6 +377,30 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "link_previews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("merchant_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_link_previews_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["merchant_id"],
+            ["merchants.id"],
+            name=op.f("fk_link_previews_merchant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_link_previews")),
+    )
+    with op.batch_alter_table("link_previews", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_link_previews_member_id"), ["member_id"], unique=False)
+
+    op.create_table(
         "payables",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("merchant_id", sa.Uuid(), nullable=False),
@@ -1178,6 +1202,10 @@ def downgrade() -> None:
         )
 
     op.drop_table("payables")
+    with op.batch_alter_table("link_previews", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_link_previews_member_id"))
+
+    op.drop_table("link_previews")
     with op.batch_alter_table("customers", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_customers_merchant_id_sort_name_id"))
         batch_op.drop_index(batch_op.f("ix_customers_merchant_id_phone"))
