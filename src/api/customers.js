@@ -1,9 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { apiClient } from './client';
+import { apiClient, uploadFile } from './client';
 import { usePagedQuery } from './pagedQuery';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
+
+// Keeps a request well below the API's limit of 256 KB and its timeout.
+const CONTACT_BATCH_SIZE = 200;
 
 export const customerKeys = {
   list: params => ['customers', 'list', params],
@@ -43,5 +46,34 @@ export function useSaveCustomer(id) {
 export function useDeleteCustomer() {
   return useMutation({
     mutationFn: id => apiClient.delete(`/customers/${id}`),
+  });
+}
+
+/** @returns {Promise<Schemas['ImportReport']>} */
+async function importContacts(contacts, onProgress) {
+  const total = { addedCount: 0, mergedCount: 0, skippedRows: [] };
+  for (let start = 0; start < contacts.length; start += CONTACT_BATCH_SIZE) {
+    onProgress(start / contacts.length);
+    const report = await apiClient.post('/customers/import-contacts', {
+      contacts: contacts
+        .slice(start, start + CONTACT_BATCH_SIZE)
+        .map(({ name, emails, phones }) => ({ name, emails, phones })),
+    });
+    total.addedCount += report.addedCount;
+    total.mergedCount += report.mergedCount;
+    for (const row of report.skippedRows) {
+      total.skippedRows.push({ ...row, rowNumber: start + row.rowNumber });
+    }
+  }
+  return total;
+}
+
+/** Imports `{file}`, a CSV file, or `{contacts}` of the device. `onProgress` receives 0 to 1. */
+export function useImportCustomers(onProgress) {
+  return useMutation({
+    mutationFn: ({ file, contacts }) =>
+      file
+        ? uploadFile('/customers/import', file, { onProgress })
+        : importContacts(contacts, onProgress),
   });
 }

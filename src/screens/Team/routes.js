@@ -1,1 +1,4 @@
-export const screens = {};
+import { MemberEditorScreen } from './MemberEditorScreen';
+import { TeamScreen } from './TeamScreen';
+
+export const screens = { Team: TeamScreen, MemberEditor: MemberEditorScreen };

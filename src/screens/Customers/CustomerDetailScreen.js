@@ -1,0 +1,116 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../api/account';
+import { useCustomer } from '../../api/customers';
+import { useTransactions } from '../../api/transactions';
+import { Caption } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ScreenHeader } from '../../components/Header';
+import { HeroAmount } from '../../components/HeroAmount';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import {
+  MessageState,
+  QueryFallback,
+  getVisibleData,
+} from '../../components/StateViews';
+import { TransactionRow } from '../../components/TransactionRow';
+import { colors } from '../../constants/colors';
+import { useDates } from '../../hooks/useDates';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { joinDetails } from '../../utils/bidi';
+import { CustomerDetails } from './CustomerDetails';
+
+function LifetimePaid({ amountMinor, currency, paymentCount, lastPaidAt }) {
+  const { t } = useTranslation('customers');
+  const { formatShortDate } = useDates();
+  return (
+    <>
+      <HeroAmount amountMinor={amountMinor} currency={currency} />
+      <Caption color={colors.textOnDark} isCentered>
+        {joinDetails(
+          t('detail.lifetimePaid'),
+          lastPaidAt && t('detail.paymentCount', { count: paymentCount }),
+          lastPaidAt &&
+            t('detail.lastPaid', { date: formatShortDate(lastPaidAt) }),
+        )}
+      </Caption>
+    </>
+  );
+}
+
+export function CustomerDetailScreen({ navigation, route }) {
+  const { t } = useTranslation('customers');
+  const { can } = useAccount();
+  const customerQuery = useCustomer(route.params.id);
+  const transactionsQuery = useTransactions({ customerId: route.params.id });
+  useRefetchOnFocus(customerQuery.refetch);
+  const customer = getVisibleData(customerQuery);
+
+  if (!customer) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('detail.title')} />
+        <ScreenBody>
+          <QueryFallback query={customerQuery} />
+        </ScreenBody>
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('detail.title')}
+        action={
+          <IconButton
+            icon="pencil-outline"
+            label={t('edit')}
+            onPress={() => navigation.navigate('CustomerEditor', { customer })}
+          />
+        }
+      >
+        <LifetimePaid {...customer.lifetimePaid} />
+      </ScreenHeader>
+      <PagedList
+        query={transactionsQuery}
+        header={<CustomerDetails customer={customer} />}
+        getSectionTitle={() => t('tabs.Transactions')}
+        renderRow={transaction => (
+          // Without the payer, whom this screen already names, a row leads with what was paid for.
+          <TransactionRow
+            transaction={{ ...transaction, payerName: null, payerEmail: null }}
+            showsDate
+          />
+        )}
+        empty={
+          <MessageState
+            icon="swap-vertical"
+            title={t('detail.noPayments')}
+            message={t('detail.noPaymentsMessage')}
+          />
+        }
+        onRefresh={() =>
+          Promise.all([customerQuery.refetch(), transactionsQuery.refetch()])
+        }
+      />
+      <ScreenFooter>
+        {can('invoices') && (
+          <Button
+            variant="secondary"
+            icon="file-document-outline"
+            title={t('detail.invoice')}
+            onPress={() => navigation.navigate('InvoiceEditor', { customer })}
+          />
+        )}
+        <Button
+          icon="dialpad"
+          title={t('detail.charge')}
+          onPress={() =>
+            navigation.popTo('Home', { screen: 'Charge', params: { customer } })
+          }
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+const { createKeyedCharge } = require('../support/api');
+const {
+  getButton,
+  getField,
+  getVisibleText,
+  openTab,
+  simulatePhone,
+} = require('../support/app');
+const { test } = require('../support/fixtures');
+const { chooseFile, getCustomerFilePath } = require('../support/people');
+
+const LONG_NAME = 'Al Noor International Events and Hospitality Management LLC';
+
+function getRow(page, text) {
+  return page.getByRole('button', { name: text });
+}
+
+test('customers', async ({ page, openApp, owner, capture, t }) => {
+  await openApp(owner);
+  await openTab(page, t('tabs.Customers'));
+  await getButton(page, t('customers:add')).waitFor();
+  await capture('customers-empty');
+
+  const layla = await owner.post('/customers', {
+    name: 'Layla Haddad',
+    email: 'layla@example.com',
+    phone: '0501234567',
+    notes: 'Prefers peonies. Leave with reception before 5 PM.',
+  });
+  const company = await owner.post('/customers', {
+    name: LONG_NAME,
+    email: 'accounts.payable.department@alnoor-international.example.com',
+    address: 'Office 1204, Marina Plaza, Dubai',
+    taxNumber: '100123456700003',
+  });
+  await owner.post('/customers', { name: 'سارة ناصر', phone: '0559876543' });
+  await owner.post('/customers', { name: 'Yusuf Karim' });
+  await createKeyedCharge(owner, { customerId: layla.id, amountMinor: 25200 });
+  await createKeyedCharge(owner, { customerId: layla.id, currency: 'USD' });
+  await createKeyedCharge(owner, {
+    customerId: company.id,
+    amountMinor: 99999999,
+  });
+
+  await getButton(page, t('customers:add')).click();
+  await capture('customer-new');
+  await getField(page, t('customers:fields.name')).fill('Omar Saleh');
+  await getField(page, t('customers:fields.email')).fill(layla.email);
+  await getButton(page, t('actions.save')).click();
+  await page.getByRole('alert').waitFor();
+  await capture('customer-duplicate-email');
+  await getField(page, t('customers:fields.email')).fill('omar@example.com');
+  await getButton(page, t('actions.save')).click();
+  await getVisibleText(page, t('customers:detail.noPaymentsMessage')).waitFor();
+  await getVisibleText(page, t('customers:saved')).waitFor({ state: 'hidden' });
+  await capture('customer-no-payments');
+
+  await getButton(page, t('actions.back')).click();
+  await getRow(page, layla.name).waitFor();
+  await capture('customers');
+  await getRow(page, layla.name).click();
+  await getVisibleText(page, '252.00').waitFor();
+  await capture('customer');
+
+  await getButton(page, t('customers:edit')).click();
+  await capture('customer-edit');
+  await getButton(page, t('customers:delete.action')).click();
+  await capture('customer-delete');
+  await getButton(page, t('actions.cancel')).click();
+  await simulatePhone(page, { isOnline: false });
+  await capture('customer-edit-offline');
+  await simulatePhone(page, { isOnline: true });
+  await getButton(page, t('actions.back')).click();
+  await getButton(page, t('actions.back')).click();
+
+  await page.setViewportSize({ width: 360, height: 640 });
+  await getRow(page, LONG_NAME).click();
+  await getVisibleText(page, company.taxNumber).waitFor();
+  await capture('customer-small');
+  await getButton(page, t('actions.back')).click();
+  await page.getByRole('searchbox').fill('Noura');
+  await getVisibleText(page, t('customers:noMatches')).waitFor();
+  await capture('customers-no-matches-small');
+});
+
+test('customer import', async ({ page, openApp, owner, capture, t }) => {
+  await openApp(owner, { isContactsAccessGranted: false });
+  await openTab(page, t('tabs.Customers'));
+  await getButton(page, t('customers:import.title')).click();
+  await capture('import');
+
+  await getRow(page, t('customers:import.contacts')).click();
+  await getButton(page, t('customers:contacts.useCsv')).waitFor();
+  await capture('import-contacts-denied');
+  await getButton(page, t('actions.back')).click();
+
+  await simulatePhone(page, { isContactsAccessGranted: true });
+  await getRow(page, t('customers:import.contacts')).click();
+  await page.getByRole('checkbox').first().click();
+  await capture('import-contacts');
+  await getButton(page, t('actions.back')).click();
+
+  const fileRow = getRow(page, t('customers:import.csv'));
+  await chooseFile(page, fileRow, {
+    name: 'customers.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from('name,email\nZoë,zoe@example.com', 'latin1'),
+  });
+  await getVisibleText(page, t('customers:import.refused')).waitFor();
+  await capture('import-refused');
+
+  const heldRoute = new Promise(resolve =>
+    page.route('**/customers/import', resolve, { times: 1 }),
+  );
+  await chooseFile(page, fileRow, getCustomerFilePath('missing-name.csv'));
+  await capture('import-progress');
+  await (await heldRoute).abort();
+  await getRow(page, t('customers:import.interrupted')).waitFor();
+  await capture('import-interrupted');
+
+  await getRow(page, t('customers:import.interrupted')).click();
+  await getButton(page, t('actions.done')).waitFor();
+  await capture('import-report');
+});
