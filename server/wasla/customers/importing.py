@@ -23,7 +23,7 @@ from wasla.search import build_search_text
 from wasla.team.models import Member
 
 # Payments wait for SQLite's write lock, which one batch holds for tens of milliseconds.
-BATCH_SIZE = 500
+BATCH_SIZE = 250
 FILLABLE_COLUMNS = ("phone", "notes", "address", "tax_number")
 
 
