@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, uploadFile } from './client';
+import { useAdapters } from '../hooks/useAdapters';
+import { apiClient, shareApiFile, uploadFile } from './client';
 
 /** @typedef {import('./schema').components['schemas']['Invoice']} Invoice */
 /** @typedef {import('./schema').components['schemas']['InvoiceTotals']} InvoiceTotals */
@@ -52,11 +53,6 @@ function useInvoiceMutation(mutationFn) {
   });
 }
 
-/** `mutate(body)`; `body.id` makes a repeated request return the same draft. */
-export function useCreateInvoice() {
-  return useInvoiceMutation(body => apiClient.post('/invoices', body));
-}
-
 export function useUpdateInvoice() {
   return useInvoiceMutation(({ id, ...body }) =>
     apiClient.put(`/invoices/${id}`, body),
@@ -101,9 +97,15 @@ export function useUploadAttachment() {
   });
 }
 
-export function useDeleteAttachment() {
+export function useShareAttachment(invoiceId) {
+  const { share } = useAdapters();
   return useMutation({
-    mutationFn: ({ invoiceId, attachmentId }) =>
-      apiClient.delete(`/invoices/${invoiceId}/attachments/${attachmentId}`),
+    /** @param {Invoice['attachments'][number]} attachment */
+    mutationFn: ({ id, fileName, mime }) =>
+      shareApiFile(share, {
+        url: `/invoices/${invoiceId}/attachments/${id}`,
+        fileName,
+        mimeType: mime,
+      }),
   });
 }

@@ -113,7 +113,12 @@ def test_retry_with_the_same_id_stores_the_file_once(client, owner, draft):
 
 @pytest.mark.parametrize(
     ("uploaded_name", "expected_name"),
-    [("../../quote.pdf", "quote.pdf"), ("scan", "scan.pdf"), ("a\u202eb.pdf", "ab.pdf")],
+    [
+        ("../../quote.pdf", "quote.pdf"),
+        ("scan", "scan.pdf"),
+        ("%D8%B9%D8%B1%D8%B6%201.pdf", "عرض 1.pdf"),
+        ("a\u202eb.pdf", "ab.pdf"),
+    ],
 )
 def test_file_name_is_normalized(client, draft, uploaded_name, expected_name):
     assert upload_file(client, draft, uploaded_name).json["fileName"] == expected_name
@@ -192,8 +197,35 @@ def test_duplicate_keeps_its_attachment_after_the_original_is_deleted(client, dr
 def test_another_merchants_attachment_cannot_be_copied(client, draft, sandbox):
     attachment = upload_file(client, draft).json
     other_owner = create_owner(sandbox)
-    body = build_invoice_body(create_customer(other_owner), copiedAttachmentIds=[attachment["id"]])
+    body = build_invoice_body(create_customer(other_owner), attachmentIds=[attachment["id"]])
 
     response = create_client(other_owner).post("/invoices", json=body)
 
-    assert list(response.json["fields"]) == ["copiedAttachmentIds"]
+    assert list(response.json["fields"]) == ["attachmentIds"]
+
+
+def test_edit_keeps_only_the_listed_attachments(client, owner, customer, draft):
+    _removed, kept = (upload_file(client, draft).json for _ in range(2))
+    body = build_invoice_body(customer, attachmentIds=[kept["id"]])
+
+    edited = client.put(f"/invoices/{draft['id']}", json=body).json
+
+    assert (edited["attachments"], count_stored_files(owner)) == ([kept], 1)
+
+
+def test_edit_without_a_list_keeps_every_attachment(client, customer, draft):
+    attachment = upload_file(client, draft).json
+
+    edited = client.put(f"/invoices/{draft['id']}", json=build_invoice_body(customer)).json
+
+    assert edited["attachments"] == [attachment]
+
+
+def test_repeated_edit_copies_another_invoices_attachment_once(client, customer, draft):
+    attachment = upload_file(client, create_draft(client, customer)).json
+    body = build_invoice_body(customer, attachmentIds=[attachment["id"]])
+
+    for _ in range(2):
+        client.put(f"/invoices/{draft['id']}", json=body)
+
+    assert len(get_invoice(client, draft)["attachments"]) == 1

@@ -1,4 +1,5 @@
 from typing import Any
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from flask import Response, request
@@ -31,7 +32,9 @@ def raise_body_limit() -> None:
 def upload_attachment(query: dict[str, Any], files: dict[str, Any], invoice_id: UUID) -> Attachment:
     """Attach a PDF, JPEG, PNG or WebP of up to 10 MB to a draft, which holds up to 5."""
     invoice, file = fetch_invoice(get_current_member(), invoice_id), files["file"]
-    return attachments.add_attachment(invoice, query["id"] or uuid4(), file.filename, file.read())
+    # React Native's FormData percent-encodes the name.
+    file_name = unquote(file.filename)
+    return attachments.add_attachment(invoice, query["id"] or uuid4(), file_name, file.read())
 
 
 @blueprint.get("/<uuid:attachment_id>")

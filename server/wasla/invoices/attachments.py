@@ -12,10 +12,11 @@ from wasla.database import db
 from wasla.errors import ConflictError, FieldError
 from wasla.i18n import _
 from wasla.invoices.models import Attachment, Invoice
-from wasla.invoices.queries import lock_draft
+from wasla.invoices.queries import lock_attachments, lock_draft
 from wasla.limits import MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT, MAX_NAME_LENGTH, MEGABYTE
 from wasla.schemas import CONTROL_CHARACTERS
 from wasla.storage import get_file_path, save_file
+from wasla.team.models import Member
 
 # Bidirectional overrides and isolates, which can disguise a file's extension.
 BIDI_CONTROLS = re.compile("[\u202a-\u202e\u2066-\u2069]")
@@ -126,19 +127,26 @@ def remove_attachment(invoice: Invoice, attachment_id: UUID) -> None:
     delete_unreferenced_files(storage_keys)
 
 
-def copy_attachments(attachments: Iterable[Attachment]) -> list[Attachment]:
-    """Return new rows that share the stored files of `attachments`."""
-    return [
-        Attachment(
-            merchant_id=attachment.merchant_id,
-            position=position,
-            file_name=attachment.file_name,
-            mime=attachment.mime,
-            size_bytes=attachment.size_bytes,
-            storage_key=attachment.storage_key,
-        )
-        for position, attachment in enumerate(attachments)
+def copy_attachment(attachment: Attachment) -> Attachment:
+    """Return a new row that shares the stored file of `attachment`."""
+    return Attachment(
+        merchant_id=attachment.merchant_id,
+        position=attachment.position,
+        file_name=attachment.file_name,
+        mime=attachment.mime,
+        size_bytes=attachment.size_bytes,
+        storage_key=attachment.storage_key,
+    )
+
+
+def set_attachments(invoice: Invoice, member: Member, attachment_ids: list[UUID]) -> None:
+    """Keep the draft's own attachments that are in `attachment_ids`, and copy the others."""
+    invoice.attachments = [
+        attachment if attachment.invoice_id == invoice.id else copy_attachment(attachment)
+        for attachment in lock_attachments(member, attachment_ids)
     ]
+    for position, attachment in enumerate(invoice.attachments):
+        attachment.position = position
 
 
 def delete_unreferenced_files(storage_keys: Iterable[str]) -> None:

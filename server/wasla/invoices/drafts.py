@@ -9,11 +9,11 @@ from wasla.customers.queries import resolve_customer
 from wasla.database import db
 from wasla.errors import FieldError
 from wasla.i18n import _, get_language
-from wasla.invoices.attachments import copy_attachments, delete_unreferenced_files
+from wasla.invoices.attachments import delete_unreferenced_files, set_attachments
 from wasla.invoices.dates import MAX_DATE, get_local_today
 from wasla.invoices.issuing import copy_recipient, update_search_text
 from wasla.invoices.models import Invoice
-from wasla.invoices.queries import lock_attachments, lock_draft
+from wasla.invoices.queries import lock_draft
 from wasla.merchants.onboarding import require_payments_enabled
 from wasla.payables.documents import create_document_once, set_document_fields
 from wasla.payables.models import PayableState
@@ -70,6 +70,8 @@ def set_draft_fields(invoice: Invoice, member: Member, body: dict[str, Any]) -> 
     invoice.recipient_email = ""
     copy_recipient(invoice, customer)
     update_search_text(invoice)
+    if body["attachment_ids"] is not None:
+        set_attachments(invoice, member, body["attachment_ids"])
 
 
 def add_draft(member: Member, invoice_id: UUID, body: dict[str, Any]) -> Invoice:
@@ -81,8 +83,6 @@ def add_draft(member: Member, invoice_id: UUID, body: dict[str, Any]) -> Invoice
         state=PayableState.DRAFT,
     )
     set_draft_fields(invoice, member, body)
-    if attachment_ids := body["copied_attachment_ids"]:
-        invoice.attachments = copy_attachments(lock_attachments(member, attachment_ids))
     db.session.add(invoice)
     return invoice
 
@@ -98,9 +98,10 @@ def create_draft(member: Member, body: dict[str, Any]) -> Invoice:
 def update_draft(invoice: Invoice, member: Member, body: dict[str, Any]) -> None:
     get_rates()  # A cache miss calls the processor, which must not happen under the lock.
     lock_draft(invoice)
-    with db.session.no_autoflush:
-        set_draft_fields(invoice, member, body)
+    storage_keys = [attachment.storage_key for attachment in invoice.attachments]
+    set_draft_fields(invoice, member, body)
     db.session.commit()
+    delete_unreferenced_files(storage_keys)
 
 
 def duplicate_invoice(original: Invoice, member: Member, draft_id: UUID | None) -> Invoice:
@@ -118,7 +119,7 @@ def duplicate_invoice(original: Invoice, member: Member, draft_id: UUID | None) 
         "due_date": min(original.due_date + shift, MAX_DATE),
         "recurrence_end": original.recurrence_end
         and min(original.recurrence_end + shift, MAX_DATE),
-        "copied_attachment_ids": [attachment.id for attachment in original.attachments],
+        "attachment_ids": [attachment.id for attachment in original.attachments],
         **{name: getattr(original, name) for name in DUPLICATED_FIELDS},
     }
     return create_draft(member, body)

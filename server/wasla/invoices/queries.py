@@ -73,8 +73,8 @@ def lock_attachments(member: Member, attachment_ids: list[UUID]) -> list[Attachm
         execution_options={"synchronize_session": False},
     ).all()
     if len(attachments) != len(set(attachment_ids)):
-        message = _("An attachment of the original invoice was removed. Attach it again.")
-        raise FieldError("copiedAttachmentIds", message)
+        message = _("One of these attachments no longer exists. Remove it and save again.")
+        raise FieldError("attachmentIds", message)
     return sorted(attachments, key=lambda attachment: attachment_ids.index(attachment.id))
 
 

@@ -91,7 +91,7 @@ def get_invoice(invoice_id: UUID) -> InvoiceDetails:
 @blueprint.arguments(InvoiceInputSchema)
 @blueprint.response(200, InvoiceSchema)
 def update_invoice(body: dict[str, Any], invoice_id: UUID) -> InvoiceDetails:
-    """Replace the fields of a draft. Its attachments stay."""
+    """Replace the fields of a draft."""
     invoice = fetch_invoice(get_current_member(), invoice_id)
     drafts.update_draft(invoice, get_current_member(), body)
     return load_invoice_details(invoice)

@@ -62,15 +62,19 @@ class InvoiceInputSchema(DocumentInputSchema):
         validate=validate.OneOf(LANGUAGES, error="Choose one of the options."),
         metadata={"description": "Of the emails. Defaults to the request's language."},
     )
+    attachment_ids = fields.List(
+        fields.UUID(),
+        load_default=None,
+        validate=validate_attachment_count,
+        metadata={
+            "description": "The attachments to have: this draft's own, and other invoices' to "
+            "copy. Without it, the attachments stay as they are."
+        },
+    )
 
 
 class InvoiceCreateSchema(ClientIdSchema, InvoiceInputSchema):
-    copied_attachment_ids = fields.List(
-        fields.UUID(),
-        load_default=list,
-        validate=validate_attachment_count,
-        metadata={"description": "Attachments of other invoices to attach to this one too."},
-    )
+    pass
 
 
 class InvoiceQuerySchema(PageQuerySchema):

@@ -11,7 +11,7 @@ from wasla.database import db, lock_row
 from wasla.errors import FieldError
 from wasla.gateway.interface import AccountStatus
 from wasla.i18n import _
-from wasla.invoices.attachments import copy_attachments
+from wasla.invoices.attachments import copy_attachment
 from wasla.invoices.dates import Recurrence, get_local_today
 from wasla.invoices.issuing import copy_recipient, issue_invoice
 from wasla.invoices.models import Invoice
@@ -66,7 +66,7 @@ def issue_child(template: Invoice, period_index: int, issue_date: date) -> None:
             )
             for item in template.items
         ],
-        attachments=copy_attachments(template.attachments),
+        attachments=[copy_attachment(attachment) for attachment in template.attachments],
         **{name: getattr(template, name) for name in INHERITED_COLUMNS},
     )
     db.session.add(child)

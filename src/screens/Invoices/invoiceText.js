@@ -8,7 +8,14 @@ export function isTemplate(invoice) {
   return (invoice.recurrence ?? 'none') !== 'none';
 }
 
-export function describeDueDate(invoice, dates) {
+export function isPayable(invoice) {
+  return (
+    ['sent', 'viewed', 'overdue'].includes(invoice.state) &&
+    !isTemplate(invoice)
+  );
+}
+
+function describeDueDate(invoice, dates) {
   const dayCount = dates.countDaysFromToday(invoice.dueDate);
   if (dayCount < 0 && invoice.state !== 'draft') {
     return translate('summary.late', { count: -dayCount });
@@ -47,7 +54,11 @@ export function describePeriod({ parent, periodIndex }) {
   );
 }
 
-function describeProgress(invoice, dates) {
+/** Returns where the invoice stands in time, such as "due 24 Jan" or "next 10 Feb". */
+export function describeProgress(invoice, dates) {
+  if (isTemplate(invoice)) {
+    return describeSeriesProgress(invoice, dates);
+  }
   if (invoice.state !== 'paid' && invoice.state !== 'void') {
     return describeDueDate(invoice, dates);
   }
@@ -66,13 +77,49 @@ function describeProgress(invoice, dates) {
  * @param {ReturnType<import('../../hooks/useDates').useDates>} dates
  */
 export function describeInvoice(invoice, dates) {
+  const label = isTemplate(invoice)
+    ? translate(`recurrence.${invoice.recurrence}`)
+    : (invoice.number ?? translate('invoice'));
+  return joinDetails(label, describeProgress(invoice, dates));
+}
+
+/** Returns "3 days before" for a reminder's days relative to the due date. */
+export function describeReminderOffset(offsetDays) {
+  if (offsetDays === 0) {
+    return translate('reminders.onDueDate');
+  }
+  return translate(offsetDays < 0 ? 'reminders.before' : 'reminders.after', {
+    count: Math.abs(offsetDays),
+  });
+}
+
+/** Returns "Monthly · 12 invoices" for a template or an editor's values. */
+export function describeRecurrence(series, dates) {
+  const { recurrence, recurrenceCount, recurrenceEnd } = series;
+  return joinDetails(
+    translate(`recurrence.${recurrence}`),
+    recurrenceCount && translate('invoiceCount', { count: recurrenceCount }),
+    recurrenceEnd &&
+      translate('repeat.until', { date: dates.formatDate(recurrenceEnd) }),
+  );
+}
+
+export function formatFileSize(sizeBytes) {
+  const kilobytes = Math.max(1, Math.round(sizeBytes / 1024));
+  return kilobytes < 1024
+    ? translate('attachments.kilobytes', { size: kilobytes })
+    : translate('attachments.megabytes', {
+        size: (kilobytes / 1024).toFixed(1),
+      });
+}
+
+export function getFileIcon(mime) {
+  return mime?.startsWith('image/') ? 'image-outline' : 'file-document-outline';
+}
+
+/** Returns the message that follows a successful Send. */
+export function describeSendResult(invoice) {
   return isTemplate(invoice)
-    ? joinDetails(
-        translate(`recurrence.${invoice.recurrence}`),
-        describeSeriesProgress(invoice, dates),
-      )
-    : joinDetails(
-        invoice.number ?? translate('invoice'),
-        describeProgress(invoice, dates),
-      );
+    ? translate('send.seriesDone')
+    : translate('send.done', { number: invoice.number });
 }

@@ -1,1 +1,7 @@
-export const screens = {};
+import { InvoiceDetailScreen } from './detail/InvoiceDetailScreen';
+import { InvoiceEditorScreen } from './editor/InvoiceEditorScreen';
+
+export const screens = {
+  InvoiceEditor: InvoiceEditorScreen,
+  InvoiceDetail: InvoiceDetailScreen,
+};

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../../api/account';
+import { SectionLabel } from '../../../components/AppText';
+import { RowGroup } from '../../../components/Card';
+import { SettingRow } from '../../../components/SettingRow';
+import { OptionSheet } from '../../../components/Sheet';
+import { CurrencyButton } from '../../Documents/CurrencyButton';
+import {
+  CustomerNoteRow,
+  DiscountRow,
+  FormToggleRow,
+  ShippingRow,
+  StoreRow,
+  TaxRow,
+  TipsRow,
+} from '../../Documents/DocumentRows';
+import { ItemsCard } from '../../Documents/ItemsCard';
+import { describeReminderOffset } from '../invoiceText';
+import { CustomerField } from './CustomerField';
+import { DueDateRow, IssueDateRow } from './DateRows';
+import { RecurrenceRow } from './RecurrenceRow';
+
+function RemindersRow({ form }) {
+  const { t } = useTranslation('invoices');
+  const { reminderOffsets } = useAccount().merchant;
+  const timing = reminderOffsets.map(describeReminderOffset).join(' · ');
+  return (
+    <FormToggleRow
+      form={form}
+      name="remindersOn"
+      icon="bell-outline"
+      title={t('reminders.toggle')}
+      hint={form.values.remindersOn && (timing || t('reminders.noTiming'))}
+    />
+  );
+}
+
+function LanguageRow({ form }) {
+  const { t } = useTranslation('invoices');
+  const [isOpen, setIsOpen] = useState(false);
+  const { language } = form.values;
+  return (
+    <>
+      <SettingRow
+        icon="translate"
+        title={t('language.title')}
+        value={t(`language.${language}`)}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('language.title')}
+        options={['en', 'ar'].map(value => ({
+          value,
+          title: t(`language.${value}`),
+        }))}
+        value={language}
+        onChange={value => form.setFieldValue('language', value)}
+      />
+    </>
+  );
+}
+
+/** The inputs of a Formik `form` with InvoiceValues. `children` follow the pricing rows. */
+export function InvoiceFields({ form, children }) {
+  const { t } = useTranslation('invoices');
+  const { stores } = useAccount();
+  // A draft may name a store that the member has lost since.
+  const hasStoreChoice = stores.some(({ id }) => id !== form.values.storeId);
+  return (
+    <>
+      <CustomerField form={form} />
+      <RowGroup>
+        <SettingRow
+          icon="pound"
+          title={t('editor.number')}
+          value={t('editor.automatic')}
+        />
+        <IssueDateRow form={form} />
+        <DueDateRow form={form} />
+        <RecurrenceRow form={form} />
+      </RowGroup>
+      <View style={styles.itemsHeading}>
+        <SectionLabel role="heading">{t('editor.items')}</SectionLabel>
+        <CurrencyButton form={form} />
+      </View>
+      <ItemsCard form={form} />
+      <RowGroup>
+        <DiscountRow form={form} />
+        <TaxRow form={form} />
+        <TipsRow form={form} />
+        <ShippingRow form={form} />
+        <CustomerNoteRow form={form} />
+      </RowGroup>
+      {children}
+      <RowGroup>
+        <RemindersRow form={form} />
+        <LanguageRow form={form} />
+        {hasStoreChoice && <StoreRow form={form} />}
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  itemsHeading: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+});
