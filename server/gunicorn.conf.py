@@ -9,3 +9,6 @@ workers = int(os.environ.get("WEB_CONCURRENCY", os.cpu_count() or 1))
 threads = 32
 # Longer than a processor call, so that a restart lets payments in progress finish.
 graceful_timeout = 20
+# gunicorn drops a connection whose body was refused unread, without announcing it, which fails the
+# next request sent on it. The proxy keeps the clients' connections alive.
+keepalive = 0
