@@ -26,9 +26,10 @@ def describe_card(transaction: Transaction) -> str:
 
 
 def describe_payable(payable: Payable) -> str:
-    if isinstance(payable, Invoice):
-        return _("Invoice %(number)s", number=payable.number) if payable.number else _("Invoice")
-    return payable.title or _("Payment")
+    if not isinstance(payable, Invoice):
+        return payable.title or _("Payment")
+    label = _("Invoice %(number)s", number=payable.number) if payable.number else _("Invoice")
+    return label if payable.title in ("", payable.number) else f"{label} · {payable.title}"
 
 
 def describe_failure(failure_code: str | None) -> str:

@@ -1,0 +1,43 @@
+from tests.checkout.browser import PayerBrowser
+from tests.support.factories import create_link
+from tests.support.sandbox import DECLINED_CARD
+
+
+def fail_attempts(browser, count):
+    for _index in range(count):
+        assert browser.pay(DECLINED_CARD).json["state"] == "failed"
+
+
+def test_address_is_limited_across_links(browser, owner, sandbox):
+    fail_attempts(browser, 10)
+
+    assert PayerBrowser(sandbox, create_link(owner)).pay().status_code == 429
+
+
+def test_one_address_cannot_block_a_link(browser, link, sandbox):
+    fail_attempts(browser, 10)
+
+    assert PayerBrowser(sandbox, link, address="127.0.0.2").pay().json["state"] == "succeeded"
+
+
+def test_link_is_limited_across_addresses(link, sandbox):
+    for address in ("127.0.0.2", "127.0.0.3", "127.0.0.4"):
+        fail_attempts(PayerBrowser(sandbox, link, address), 10)
+
+    assert PayerBrowser(sandbox, link).pay().status_code == 429
+
+
+def test_successful_payments_do_not_count(owner, sandbox):
+    link = create_link(owner, single_use=False)
+
+    states = {PayerBrowser(sandbox, link).pay().json.get("state") for _index in range(11)}
+
+    assert states == {"succeeded"}
+
+
+def test_repeated_request_learns_its_outcome_past_the_limit(browser, owner, sandbox):
+    body = browser.build_body()
+    browser.post_attempt(body, "key")
+    fail_attempts(PayerBrowser(sandbox, create_link(owner)), 10)
+
+    assert browser.post_attempt(body, "key").json["state"] == "succeeded"

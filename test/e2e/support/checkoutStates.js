@@ -1,0 +1,188 @@
+/** Walks the public pages through each of their states, for screenshots and accessibility checks. */
+const { expect } = require('@playwright/test');
+
+const {
+  CARDS,
+  createEmail,
+  createOwner,
+  setProcessorStatus,
+} = require('./api');
+const {
+  LABELS,
+  createLink,
+  expectPaymentSuccess,
+  fillCard,
+  getSheetFrame,
+  passChallenge,
+  payOnPage,
+  pressPay,
+} = require('./checkout');
+
+const SAMPLES = {
+  en: {
+    merchant: 'Bloom & Bay',
+    title: 'Peony bouquet',
+    items: ['Peony stems', 'Gift wrap'],
+    note: 'We deliver between 4 and 6 pm.\nCall us to change the time.',
+  },
+  ar: {
+    merchant: 'ورد الخليج',
+    title: 'باقة فاوانيا',
+    items: ['أغصان فاوانيا', 'تغليف هدية'],
+    note: 'نوصّل بين 4 و6 مساءً.\nاتصل بنا لتغيير الموعد.',
+  },
+};
+
+/** Returns the owner of a branded, VAT-registered business, and sample fields for its documents. */
+async function createSampleBusiness(language) {
+  const { merchant, title, items, note } = SAMPLES[language];
+  const owner = await createOwner({ name: merchant });
+  await owner.patch('/merchant', {
+    brandColor: '#24594A',
+    address: 'Al Wasl Road, Dubai',
+    taxNumber: '100123456700003',
+  });
+  await owner.patch('/me', { language });
+  const document = {
+    title,
+    items: [
+      { name: items[0], qty: 2, unitMinor: 5000 },
+      { name: items[1], qty: 1, unitMinor: 2000 },
+    ],
+  };
+  return { owner, document, note };
+}
+
+function localizeUrl(url, language) {
+  return `${url}?lang=${language}`;
+}
+
+async function visitPaymentStates({ page, language, owner, document, visit }) {
+  const link = await createLink(owner, { ...document, tipsEnabled: true });
+  const url = localizeUrl(link.url, language);
+  const sheet = getSheetFrame(page);
+
+  await page.goto(url);
+  await fillCard(page);
+  await visit('form');
+
+  await page.getByRole('button', { name: 'Apple Pay' }).click();
+  await sheet.getByRole('button', { name: LABELS.confirmWallet }).waitFor();
+  await visit('wallet');
+
+  await payOnPage(page, url, {
+    cardNumber: CARDS.declined,
+    email: createEmail('layla'),
+  });
+  await visit('declined');
+
+  await fillCard(page, CARDS.challenge);
+  await pressPay(page);
+  await sheet.getByLabel(LABELS.code).waitFor();
+  await visit('challenge');
+
+  const cookies = await page.context().cookies();
+  await page.context().clearCookies();
+  await page.reload();
+  await visit('busy');
+
+  await page.context().addCookies(cookies);
+  await page.reload();
+  await passChallenge(sheet);
+  await expectPaymentSuccess(page);
+  await visit('success');
+
+  const [transaction] = (await owner.get(`/transactions?sourceId=${link.id}`))
+    .items;
+  await owner.post(`/transactions/${transaction.id}/refunds`, {
+    amountMinor: 2500,
+    reason: 'returned',
+  });
+  await page.locator('a[href*="/r/"]').click();
+  await page.waitForURL(/\/r\//);
+  await visit('receipt');
+
+  await page.context().clearCookies();
+  await page.goto(url);
+  await visit('paid');
+}
+
+async function visitFormVariants({
+  page,
+  language,
+  owner,
+  document,
+  note,
+  visit,
+}) {
+  const link = await createLink(owner, {
+    ...document,
+    note,
+    tipsEnabled: true,
+    shippingRequired: true,
+  });
+  await page.goto(localizeUrl(link.url, language));
+  await page.locator('summary').click();
+  await page.locator('[value=other]').check();
+  await pressPay(page);
+  await expect(page.locator('#name-error')).toBeVisible();
+  await visit('shipping-errors');
+
+  await page.goto(`${localizeUrl(link.url, language)}&preview=1`);
+  await visit('preview');
+
+  const customer = await owner.post('/customers', {
+    name: 'Marina Hotel',
+    email: createEmail('hotel'),
+  });
+  const draft = await owner.post('/invoices', {
+    items: document.items,
+    note,
+    customerId: customer.id,
+  });
+  const invoice = await owner.post(`/invoices/${draft.id}/send`);
+  await page.goto(localizeUrl(invoice.url, language));
+  await fillCard(page);
+  await visit('invoice');
+
+  await page.route(/\/attempts\?/, route => route.abort());
+  await pressPay(page);
+  await expect(page.locator('#checking')).toBeVisible();
+  await visit('checking');
+}
+
+async function visitClosedStates({ page, language, owner, visit }) {
+  const expiresAt = new Date(Date.now() + 2000);
+  const expiredLink = await createLink(owner, { expiresAt });
+  const voidLink = await createLink(owner);
+  const openLink = await createLink(owner);
+  await owner.post(`/links/${voidLink.id}/void`);
+  await setProcessorStatus(owner, 'restricted');
+  const urlsByState = {
+    void: voidLink.url,
+    unavailable: openLink.url,
+    'not-found': `${openLink.url}x`,
+  };
+  for (const [state, url] of Object.entries(urlsByState)) {
+    await page.goto(localizeUrl(url, language));
+    await visit(state);
+  }
+  await expect.poll(() => Date.now()).toBeGreaterThan(expiresAt.getTime());
+  await page.goto(localizeUrl(expiredLink.url, language));
+  await visit('expired');
+}
+
+/** Calls `visit(name)` while `page` shows each state. */
+async function visitPageStates(page, language, visit) {
+  const context = {
+    page,
+    language,
+    visit,
+    ...(await createSampleBusiness(language)),
+  };
+  await visitPaymentStates(context);
+  await visitFormVariants(context);
+  await visitClosedStates(context);
+}
+
+module.exports = { createSampleBusiness, localizeUrl, visitPageStates };
