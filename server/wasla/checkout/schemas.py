@@ -68,3 +68,4 @@ class TipQuoteSchema(ApiSchema):
     tip_minor = fields.Integer()
     amount_minor = fields.Integer()
     pay_label = fields.String()
+    total_label = fields.String()

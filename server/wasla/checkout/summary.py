@@ -1,6 +1,7 @@
 """The items and totals that the payment page, the receipt page and the receipt email list."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from typing import Literal
 
 from wasla.formatting import format_amount, format_money, format_percentage
@@ -25,6 +26,10 @@ def isolate_text(text: str) -> str:
     return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
 
 
+def append_percentage(label: str, percentage: Decimal) -> str:
+    return f"{label} {isolate_text(format_percentage(percentage))}"
+
+
 def build_item_row(item: LineItem, currency: str) -> SummaryRow:
     name = isolate_text(item.name)
     label = name if item.qty == 1 else f"{item.qty:,} × {name}"
@@ -36,10 +41,10 @@ def build_summary_rows(payable: Payable, totals: Payable | Transaction) -> list[
     currency = totals.currency
     discount_label = _("Discount")
     if payable.discount_type is DiscountType.PERCENTAGE:
-        discount_label += f" {isolate_text(format_percentage(payable.discount_value))}"
+        discount_label = append_percentage(discount_label, payable.discount_value)
     adjustments = [
         (discount_label, -totals.discount_minor),
-        (f"{_('Tax')} {isolate_text(format_percentage(payable.tax_pct))}", totals.tax_minor),
+        (append_percentage(_("Tax"), payable.tax_pct), totals.tax_minor),
         (_("Tip"), totals.tip_minor),
     ]
     adjustment_rows = [

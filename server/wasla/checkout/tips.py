@@ -22,12 +22,15 @@ class TipQuote:
     tip_minor: int
     amount_minor: int
     pay_label: str
+    # Empty without a tip.
+    total_label: str
 
 
 def quote_tip(payable: Payable, tip_minor: int) -> TipQuote:
     amount_minor = payable.amount_minor + tip_minor
-    pay_label = _("Pay %(amount)s", amount=format_money(amount_minor, payable.currency))
-    return TipQuote(tip_minor, amount_minor, pay_label)
+    amount = format_money(amount_minor, payable.currency)
+    total_label = _("Total with tip: %(amount)s", amount=amount) if tip_minor else ""
+    return TipQuote(tip_minor, amount_minor, _("Pay %(amount)s", amount=amount), total_label)
 
 
 def quote_preset_tips(payable: Payable) -> dict[Decimal, TipQuote]:

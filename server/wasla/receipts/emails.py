@@ -38,7 +38,7 @@ def compose_receipt(email: OutboxEmail) -> EmailContent:
     return EmailContent(
         merchant=merchant,
         subject=_("Your receipt from %(merchant)s", merchant=merchant.name),
-        heading=f"{_('Receipt')} · {isolate_text(describe_payable(payable))}",
+        heading=" · ".join([_("Receipt"), isolate_text(describe_payable(payable))]),
         highlight=format_money(transaction.amount_minor, transaction.currency),
         paragraphs=[thanks, payable.note] if payable.note else [thanks],
         rows=convert_to_email_rows(rows) + (build_email_rows(document) if document else []),

@@ -14,14 +14,14 @@
   font-family: 'Wasla Arabic';
   src: url('/static/fonts/WaslaArabic-Regular.woff');
   font-display: swap;
-  unicode-range: U+600-6FF, U+200C-200F;
+  unicode-range: U+20, U+600-6FF, U+200C-200F;
 }
 @font-face {
   font-family: 'Wasla Arabic';
   src: url('/static/fonts/WaslaArabic-SemiBold.woff');
   font-weight: 600;
   font-display: swap;
-  unicode-range: U+600-6FF, U+200C-200F;
+  unicode-range: U+20, U+600-6FF, U+200C-200F;
 }
 
 :root {
@@ -40,6 +40,10 @@
     sans-serif;
   overflow-wrap: anywhere;
   text-size-adjust: 100%;
+}
+/* The first font supplies the space, which Arabic words need wider. */
+:root[dir='rtl'] {
+  font-family: 'Wasla Arabic', 'Wasla Latin', system-ui, sans-serif;
 }
 * {
   box-sizing: border-box;
@@ -178,7 +182,6 @@ fieldset {
 .rows {
   display: grid;
   gap: 10px;
-  padding: 0;
   font-size: 0.9375rem;
 }
 .row {

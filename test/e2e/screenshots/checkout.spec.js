@@ -1,4 +1,8 @@
-const { createEmail, createOwner } = require('../support/api');
+const {
+  createEmail,
+  createKeyedCharge,
+  createOwner,
+} = require('../support/api');
 const { createLink, fillCard, payOnPage } = require('../support/checkout');
 const {
   createSampleBusiness,
@@ -7,21 +11,70 @@ const {
 } = require('../support/checkoutStates');
 const { test } = require('../support/fixtures');
 const { waitForEmail } = require('../support/inbox');
+const { urls } = require('../support/stack');
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
-test('every state of the public pages', async ({ page, language, capture }) => {
+/** Captures the whole page at both sizes. Chromium paints no frame outside the viewport. */
+async function captureBothSizes(page, capture, name) {
   const phoneViewport = page.viewportSize();
-  await visitPageStates(page, language, async state => {
-    const options = { fullPage: !(await page.locator('#sheet').isVisible()) };
-    await capture(`checkout-${state}`, page, options);
-    await page.setViewportSize(DESKTOP_VIEWPORT);
-    await capture(`checkout-${state}-desktop`, page, {
-      ...options,
-      scale: 'css',
+  const viewportsByName = {
+    [name]: phoneViewport,
+    [`${name}-desktop`]: DESKTOP_VIEWPORT,
+  };
+  for (const [fileName, viewport] of Object.entries(viewportsByName)) {
+    await page.setViewportSize(viewport);
+    if (!(await page.locator('#sheet').isVisible())) {
+      const height = await page.evaluate(
+        () => document.documentElement.scrollHeight,
+      );
+      await page.setViewportSize({ ...viewport, height });
+    }
+    await capture(fileName, page, {
+      scale: viewport === phoneViewport ? 'device' : 'css',
     });
-    await page.setViewportSize(phoneViewport);
+  }
+  await page.setViewportSize(phoneViewport);
+}
+
+async function uploadDrawnLogo(page, owner) {
+  await page.setContent(
+    '<svg width="128" height="128"><circle cx="64" cy="64" r="44" fill="#7A1F3D"/><circle cx="64" cy="64" r="18" fill="#F0DCAB"/></svg>',
+  );
+  const buffer = await page.locator('svg').screenshot();
+  await page.request.put(`${urls.api}/merchant/logo`, {
+    headers: { Authorization: `Bearer ${owner.tokens.accessToken}` },
+    multipart: { file: { name: 'logo.png', mimeType: 'image/png', buffer } },
+    failOnStatusCode: true,
   });
+}
+
+test('every state of the public pages', async ({ page, language, capture }) => {
+  await visitPageStates(page, language, state =>
+    captureBothSizes(page, capture, `checkout-${state}`),
+  );
+});
+
+test('the Saudi tax receipt of a keyed charge, with a logo', async ({
+  page,
+  language,
+  capture,
+}) => {
+  const owner = await createOwner({ name: 'Najd Roastery', country: 'SA' });
+  await owner.patch('/merchant', {
+    brandColor: '#7A1F3D',
+    address: 'Olaya Street, Riyadh',
+    taxNumber: '310122393500003',
+  });
+  await uploadDrawnLogo(page, owner);
+  const { transaction } = await createKeyedCharge(owner, {
+    currency: 'USD',
+    taxPct: '15',
+    tipMinor: 500,
+  });
+  const { url } = await owner.get(`/transactions/${transaction.id}/receipts`);
+  await page.goto(localizeUrl(url, language));
+  await capture('checkout-receipt-saudi', page, { fullPage: true });
 });
 
 test('a small phone with long names, a large amount and a light colour', async ({
@@ -48,6 +101,7 @@ test('a small phone with long names, a large amount and a light colour', async (
   await page.setViewportSize({ width: 360, height: 640 });
   await page.goto(localizeUrl(link.url, language));
   await page.locator('summary').click();
+  await page.getByRole('radio', { name: '10%' }).check();
   await fillCard(page, '6205500000000000004');
   await capture('checkout-small-phone', page, { fullPage: true });
 });
@@ -67,6 +121,6 @@ test('the emails about a payment', async ({ page, language, capture }) => {
   await page.goto('about:blank');
   for (const [name, { html }] of Object.entries(emailsByName)) {
     await page.setContent(html);
-    await capture(`email-${name}`, page, { fullPage: true });
+    await captureBothSizes(page, capture, `email-${name}`);
   }
 });

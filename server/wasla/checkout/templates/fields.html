@@ -24,6 +24,7 @@
     <input class="input" id="tipAmount" name="tipAmount" dir="ltr" inputmode="decimal" autocomplete="off" maxlength="16" placeholder="{{ format_amount(0, payable.currency) }}" aria-describedby="tipAmount-error">
     <p class="field-error" id="tipAmount-error" role="alert"></p>
   </div>
+  <p class="tip-total" id="tip-total"></p>
 </fieldset>
 {% endmacro %}
 

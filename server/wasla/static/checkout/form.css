@@ -73,6 +73,14 @@
 .tips:not(:has([value='other']:checked)) + .other-tip {
   display: none;
 }
+.tip-total {
+  padding: 8px 4px 0;
+  font-size: 0.9375rem;
+  font-weight: 600;
+}
+.tip-total:empty {
+  display: none;
+}
 .button.wallet {
   padding-inline: 8px;
   background: #000;
@@ -94,6 +102,10 @@
   width: 100%;
   height: 10.25rem;
   border: 0;
+}
+#card-frame:not([data-ready]) {
+  border-radius: 14px;
+  background: #edebe4;
 }
 
 .sheet {

@@ -17,7 +17,7 @@ import {
   validateFields,
 } from './form.js';
 import { runChallenge, tokenizeWallet } from './sheet.js';
-import { fetchPayLabel, fetchQuote, watchTip } from './tips.js';
+import { updateTipTotal, fetchQuote, watchTip } from './tips.js';
 
 const LIVE_STATES = ['pending', 'requires_auth'];
 // After these the page no longer matches the server, which renders the current state.
@@ -32,7 +32,7 @@ async function updateButtons() {
   for (const button of [payButton, ...walletButtons]) {
     button.disabled = isBusy || settings.isPreview;
   }
-  const label = await fetchPayLabel();
+  const label = await updateTipTotal();
   payButton.querySelector('span').textContent = isBusy
     ? texts.processing
     : label;

@@ -1,4 +1,4 @@
-/** The chosen tip. Every amount comes from the server, as `{tipMinor, amountMinor, payLabel}`. */
+/** The chosen tip. Every amount comes from the server as a quote. */
 import { sendRequest } from './api.js';
 import { form, texts } from './dom.js';
 import { showFieldError } from './form.js';
@@ -26,8 +26,11 @@ export async function fetchQuote() {
   return status === 200 ? body : null;
 }
 
-export async function fetchPayLabel() {
-  return ((await fetchQuote()) ?? baseQuote).payLabel;
+/** Shows the total with the tip, and returns the label for the Pay button. */
+export async function updateTipTotal() {
+  const { payLabel, totalLabel } = (await fetchQuote()) ?? baseQuote;
+  document.getElementById('tip-total')?.replaceChildren(totalLabel);
+  return payLabel;
 }
 
 export function watchTip(onChange) {
