@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { ApiError } from '../../../src/api/ApiError';
+import { apiClient } from '../../../src/api/client';
+import { TransactionDetailScreen } from '../../../src/screens/Transactions/TransactionDetailScreen';
+import { TransactionsScreen } from '../../../src/screens/Transactions/TransactionsScreen';
+import {
+  OWNER_ACCOUNT,
+  renderWithProviders,
+} from '../../support/renderWithProviders';
+import { REFUND, TRANSACTION } from './fixtures';
+
+/** Answers each GET from `responses` by path, and any other with an empty list. */
+function mockApi(responses) {
+  jest.spyOn(apiClient, 'get').mockImplementation(async url => {
+    if (responses[url] instanceof Error) {
+      throw responses[url];
+    }
+    return responses[url] ?? { items: [], nextCursor: null };
+  });
+}
+
+function renderDetail({ transaction, refunds = [], receipts = [], account }) {
+  mockApi({
+    '/transactions/transaction-1': { ...TRANSACTION, ...transaction },
+    '/transactions/transaction-1/refunds': { items: refunds },
+    '/transactions/transaction-1/receipts': { items: receipts },
+  });
+  renderWithProviders(TransactionDetailScreen, {
+    account,
+    params: { id: TRANSACTION.id },
+  });
+  return screen.findByText('Taken by');
+}
+
+test('failed totals show an error and no zero', async () => {
+  mockApi({ '/transactions/totals': new ApiError({ status: 500 }) });
+
+  renderWithProviders(TransactionsScreen);
+
+  await screen.findByText("We couldn't load your totals.");
+  expect(screen.queryByText(/0\.00/)).toBeNull();
+});
+
+test('a member without the refunds permission cannot refund', async () => {
+  await renderDetail({ account: { ...OWNER_ACCOUNT, permissions: [] } });
+
+  expect(screen.getByRole('button', { name: 'Send receipt' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Refund' })).toBeNull();
+});
+
+test('a pending refund shows as pending', async () => {
+  await renderDetail({ refunds: [{ ...REFUND, state: 'pending' }] });
+
+  await screen.findByText('Item returned');
+  expect(screen.getByText('Pending')).toBeVisible();
+});
+
+test('a failed receipt offers to resend', async () => {
+  const receipt = { id: '1', toEmail: 'layla@example.com', status: 'failed' };
+
+  await renderDetail({ receipts: [receipt] });
+
+  expect(await screen.findByText(/check the address and resend/)).toBeVisible();
+});
+
+test.each([
+  [{ isLate: true }, 'This payment arrived late'],
+  [{ isLate: true, isDuplicate: true }, 'This was paid twice'],
+  [
+    { state: 'failed', capturedAt: null, failureCode: 'card_declined' },
+    'The bank declined this card. Try another card.',
+  ],
+])('the outcome %j is explained', async (transaction, expected) => {
+  await renderDetail({ transaction });
+
+  expect(screen.getByText(expected)).toBeVisible();
+});
