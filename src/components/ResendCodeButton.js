@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { colors } from '../constants/colors';
+import { spacing } from '../constants/layout';
 import { useCountdown } from '../hooks/useCountdown';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { showErrorToast, showToast } from './Toast';
 
@@ -26,13 +30,23 @@ export function ResendCodeButton({ sendCode }) {
     setIsSending(false);
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <AppText color={colors.textSecondary} isCentered style={styles.countdown}>
+        {t('resendIn', { time: text })}
+      </AppText>
+    );
+  }
   return (
     <Button
       variant="text"
-      title={remainingSeconds > 0 ? t('resendIn', { time: text }) : t('resend')}
-      disabled={remainingSeconds > 0}
+      title={t('resend')}
       isLoading={isSending}
       onPress={resendCode}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.gap },
+});

@@ -34,10 +34,17 @@ export function SettingRow({
   ...labelProps
 }) {
   const Container = onPress ? Touchable : View;
+  const enabledColor = isDestructive ? colors.error : undefined;
   return (
-    <Container onPress={onPress} disabled={disabled} style={styles.row}>
+    // The hint of a disabled row gives the reason, so it must stay readable.
+    <Container
+      onPress={onPress}
+      disabled={disabled}
+      dimsWhenDisabled={false}
+      style={styles.row}
+    >
       <RowLabel
-        color={isDestructive ? colors.error : undefined}
+        color={disabled ? colors.textSecondary : enabledColor}
         {...labelProps}
       />
       {value ? (
@@ -49,7 +56,7 @@ export function SettingRow({
           {value}
         </AppText>
       ) : null}
-      {onPress && !isDestructive && (
+      {onPress && !isDestructive && !disabled && (
         <Icon name="chevron-right" color={colors.textSecondary} />
       )}
     </Container>

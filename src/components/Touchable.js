@@ -2,7 +2,13 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** A button that shows it is pressed or disabled. `label` is its accessible name. */
-export function Touchable({ label, style, disabled, ...pressableProps }) {
+export function Touchable({
+  label,
+  style,
+  disabled,
+  dimsWhenDisabled = true,
+  ...pressableProps
+}) {
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable
@@ -13,7 +19,7 @@ export function Touchable({ label, style, disabled, ...pressableProps }) {
         style,
         pressed && styles.pressed,
         pressed && !isMotionReduced && styles.scaled,
-        disabled && styles.disabled,
+        disabled && dimsWhenDisabled && styles.disabled,
       ]}
       {...pressableProps}
     />

@@ -27,12 +27,12 @@
         <p style="margin:0 0 16px;white-space:pre-line">{{ paragraph }}</p>
         {% endfor %}
         {% if content.rows %}
-        <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin-bottom:20px">
+        <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="margin-bottom:20px;table-layout:fixed">
           {% for row in content.rows %}
           {% set row_style = "padding:10px 0;border-top:1px solid #E6E3DA;font-weight:600;color:#1A1A2E" if row.is_total else "padding:6px 0" %}
           <tr>
-            <td style="color:#6B6558;{{ row_style }}">{{ row.label }}</td>
-            <td align="{{ end_side }}" style="white-space:pre-line;{{ row_style }}">{{ row.value }}</td>
+            <td width="48%" valign="top" style="color:#6B6558;{{ row_style }}">{{ row.label }}</td>
+            <td align="{{ end_side }}" valign="top" style="white-space:pre-line;{{ row_style }}">{{ row.value }}</td>
           </tr>
           {% endfor %}
         </table>
