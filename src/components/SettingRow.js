@@ -34,6 +34,7 @@ export function SettingRow({
   ...labelProps
 }) {
   const Container = onPress ? Touchable : View;
+  const hasChevron = Boolean(onPress) && !isDestructive && !disabled;
   const enabledColor = isDestructive ? colors.error : undefined;
   return (
     // The hint of a disabled row gives the reason, so it must stay readable.
@@ -51,14 +52,12 @@ export function SettingRow({
         <AppText
           color={colors.textSecondary}
           numberOfLines={1}
-          style={styles.value}
+          style={[styles.value, hasChevron && styles.valueBeforeChevron]}
         >
           {value}
         </AppText>
       ) : null}
-      {onPress && !isDestructive && !disabled && (
-        <Icon name="chevron-right" color={colors.textSecondary} />
-      )}
+      {hasChevron && <Icon name="chevron-right" color={colors.textSecondary} />}
     </Container>
   );
 }
@@ -131,7 +130,8 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   label: { flex: 1 },
-  value: { maxWidth: '50%', marginEnd: -6 },
+  value: { maxWidth: '50%' },
+  valueBeforeChevron: { marginEnd: -6 },
   track: {
     width: 48,
     padding: 3,

@@ -64,7 +64,10 @@ function PresentedSheet({
 
   useEffect(() => {
     const modal = modalRef.current;
-    Keyboard.dismiss();
+    // A closing sheet must not blur the autofocused field of a screen that it has just opened.
+    if (isOpen || Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
     if (!isOpen) {
       modal.dismiss();
       return undefined;

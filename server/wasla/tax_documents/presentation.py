@@ -85,7 +85,7 @@ def list_total_rows(document: TaxDocument) -> list[EmailRow]:
 def build_email_rows(document: TaxDocument) -> list[EmailRow]:
     """Return the rows that identify `document`; the caller adds the lines and totals."""
     content = document.content
-    rows = [EmailRow(" · ".join(list_titles(document)), document.number)]
+    rows = [EmailRow("\n".join(list_titles(document)), document.number)]
     rows += list_reference_rows(document)[1:]
     if document.is_tax_document:
         rows.append(EmailRow(_("Seller"), "\n".join(list_party_lines(content.seller))))

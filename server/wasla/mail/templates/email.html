@@ -31,7 +31,7 @@
           {% for row in content.rows %}
           {% set row_style = "padding:10px 0;border-top:1px solid #E6E3DA;font-weight:600;color:#1A1A2E" if row.is_total else "padding:6px 0" %}
           <tr>
-            <td width="48%" valign="top" style="color:#6B6558;{{ row_style }}">{{ row.label }}</td>
+            <td width="48%" valign="top" style="white-space:pre-line;color:#6B6558;{{ row_style }}">{{ row.label }}</td>
             <td align="{{ end_side }}" valign="top" style="white-space:pre-line;{{ row_style }}">{{ row.value }}</td>
           </tr>
           {% endfor %}
