@@ -659,7 +659,13 @@ def upgrade() -> None:
             sqlite_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),
             postgresql_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),
         )
-        batch_op.create_index(batch_op.f("ix_reminders_email_id"), ["email_id"], unique=False)
+        batch_op.create_index(
+            "ix_reminders_email_id",
+            ["email_id"],
+            unique=False,
+            sqlite_where=sa.text("email_id IS NOT NULL"),
+            postgresql_where=sa.text("email_id IS NOT NULL"),
+        )
 
     op.create_table(
         "transactions",
@@ -1150,7 +1156,11 @@ def downgrade() -> None:
 
     op.drop_table("transactions")
     with op.batch_alter_table("reminders", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_reminders_email_id"))
+        batch_op.drop_index(
+            "ix_reminders_email_id",
+            sqlite_where=sa.text("email_id IS NOT NULL"),
+            postgresql_where=sa.text("email_id IS NOT NULL"),
+        )
         batch_op.drop_index(
             "ix_reminders_due",
             sqlite_where=sa.text("email_id IS NULL AND cancelled_at IS NULL"),

@@ -1,3 +1,4 @@
+from wasla.checkout.summary import isolate_text
 from wasla.database import db
 from wasla.formatting import format_date, format_money
 from wasla.i18n import _, ngettext
@@ -12,14 +13,13 @@ from wasla.payables.models import PayableState
 from wasla.tax_documents.models import TaxDocument
 from wasla.tax_documents.pdf import render_pdf
 from wasla.tax_documents.presentation import (
-    build_email_rows,
-    get_title,
     list_reference_rows,
+    list_titles,
     list_total_rows,
 )
 from wasla.tax_documents.queries import find_document
 
-# Keeps the button near the top of the email; the PDF and the page list every item.
+# Keeps the button near the top of the email. The PDF has every item, the seller and the buyer.
 MAX_ITEM_ROW_COUNT = 5
 
 
@@ -32,7 +32,10 @@ def get_document(invoice: Invoice) -> TaxDocument:
 
 def list_item_rows(invoice: Invoice) -> list[EmailRow]:
     rows = [
-        EmailRow(f"{item.qty} × {item.name}", format_money(item.total_minor, invoice.currency))
+        EmailRow(
+            f"{item.qty:,} × {isolate_text(item.name)}",
+            format_money(item.total_minor, invoice.currency),
+        )
         for item in invoice.items[:MAX_ITEM_ROW_COUNT]
     ]
     if other_items := invoice.items[MAX_ITEM_ROW_COUNT:]:
@@ -78,21 +81,21 @@ def compose_invoice_email(email: OutboxEmail) -> EmailContent | None:
     else:
         introduction = _(
             "%(seller)s has sent you an invoice, due on %(date)s. A PDF copy is attached.",
-            seller=seller_name,
+            seller=isolate_text(seller_name),
             date=format_date(invoice.due_date),
         )
     file_names = [attachment.file_name for attachment in invoice.attachments]
     return EmailContent(
         merchant=invoice.merchant,
         subject=_("Invoice %(number)s from %(seller)s", number=invoice.number, seller=seller_name),
-        heading=f"{get_title(document)} {invoice.number}",
+        heading=" · ".join(list_titles(document)) if document.is_tax_document else _("Invoice"),
         highlight=format_money(invoice.amount_minor, invoice.currency),
         paragraphs=[
-            _("Hello %(name)s,", name=invoice.recipient_name),
+            _("Hello %(name)s,", name=isolate_text(invoice.recipient_name)),
             introduction,
             *([invoice.note] if invoice.note else []),
         ],
-        rows=build_email_rows(document) + list_item_rows(invoice) + list_total_rows(document),
+        rows=list_reference_rows(document) + list_item_rows(invoice) + list_total_rows(document),
         button=build_button(invoice),
         footnote="\n".join([_("Files on the invoice page:"), *file_names]) if file_names else "",
         attachments=[build_pdf_attachment(document)],
@@ -114,10 +117,10 @@ def compose_reminder_email(email: OutboxEmail) -> EmailContent | None:
         heading=heading,
         highlight=amount,
         paragraphs=[
-            _("Hello %(name)s,", name=invoice.recipient_name),
+            _("Hello %(name)s,", name=isolate_text(invoice.recipient_name)),
             _(
                 "This is a reminder about your invoice from %(seller)s. You can pay it online.",
-                seller=document.content.seller.name,
+                seller=isolate_text(document.content.seller.name),
             ),
         ],
         rows=[*list_reference_rows(document), EmailRow(_("Amount to pay"), amount, is_total=True)],

@@ -44,6 +44,7 @@ class Reminder(MerchantEntity):
     __tablename__ = "reminders"
     __table_args__ = (
         UniqueConstraint("invoice_id", "offset_days"),
+        build_partial_index("ix_reminders_email_id", "email_id", where="email_id IS NOT NULL"),
         build_partial_index(
             "ix_reminders_due", "send_at", where="email_id IS NULL AND cancelled_at IS NULL"
         ),
@@ -56,7 +57,7 @@ class Reminder(MerchantEntity):
     cancelled_at: Mapped[datetime | None]
     # Set when the reminder is queued; from then on the outbox row holds the delivery status.
     email_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("outbox_emails.id", ondelete="CASCADE"), index=True
+        ForeignKey("outbox_emails.id", ondelete="CASCADE")
     )
 
     invoice: Mapped["Invoice"] = relationship(back_populates="reminders")

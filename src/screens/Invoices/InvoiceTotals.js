@@ -13,14 +13,13 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinDetails } from '../../utils/bidi';
 
 // Longer amounts use smaller type, so that two fit a 360-point screen.
-const FULL_SIZE_CHARACTER_COUNT = 13;
+const FULL_SIZE_CHARACTER_COUNT = 10;
 
-function Figure({ label, count, amount, color }) {
-  const isLong = amount.length > FULL_SIZE_CHARACTER_COUNT;
+function Figure({ label, count, amount, variant, color }) {
   return (
     <View accessible style={styles.figure}>
       <Caption>{joinDetails(label, count > 0 && String(count))}</Caption>
-      <AppText variant={isLong ? 'bodyStrong' : 'title'} color={color}>
+      <AppText variant={variant} color={color}>
         {amount}
       </AppText>
     </View>
@@ -29,7 +28,7 @@ function Figure({ label, count, amount, color }) {
 
 function TotalsCard() {
   const { t } = useTranslation('invoices');
-  const { formatMoney } = useMoney();
+  const { formatAmount, formatMoney } = useMoney();
   const { data: totals, isError, refetch } = useInvoiceTotals();
   useRefetchOnFocus(refetch);
 
@@ -45,17 +44,22 @@ function TotalsCard() {
   if (!totals || totals.outstandingCount + totals.unconvertedCount === 0) {
     return null;
   }
+  const outstanding = formatAmount(totals.outstandingMinor, totals.currency);
+  const variant =
+    outstanding.length > FULL_SIZE_CHARACTER_COUNT ? 'bodyStrong' : 'title';
   return (
     <Card style={styles.card}>
       <View style={styles.figures}>
         <Figure
           label={t('totals.outstanding')}
+          variant={variant}
           count={totals.outstandingCount}
           amount={formatMoney(totals.outstandingMinor, totals.currency)}
         />
         <View style={styles.divider} />
         <Figure
           label={t('totals.overdue')}
+          variant={variant}
           count={totals.overdueCount}
           amount={formatMoney(totals.overdueMinor, totals.currency)}
           color={totals.overdueCount > 0 ? colors.error : colors.ink}

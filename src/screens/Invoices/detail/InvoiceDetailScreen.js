@@ -46,7 +46,9 @@ function InvoiceSummary({ invoice }) {
       <View aria-live="polite" style={styles.state}>
         <InvoiceStatePill invoice={invoice} />
         <Caption color={colors.textOnDark}>
-          {describeProgress(invoice, dates)}
+          {invoice.paidAt
+            ? dates.formatDateTime(invoice.paidAt)
+            : describeProgress(invoice, dates)}
         </Caption>
       </View>
     </>
@@ -86,10 +88,10 @@ function InvoiceSections({ invoice }) {
       <RecipientRow invoice={invoice} />
       <SeriesCard invoice={invoice} />
       <InvoiceAmounts invoice={invoice} />
+      {invoice.number && <TaxDocumentRows payableId={invoice.id} />}
       {invoice.number && <InvoicePayments invoice={invoice} />}
       {invoice.state !== 'draft' && <Timeline invoice={invoice} />}
       <ReminderList reminders={invoice.reminders} />
-      {invoice.number && <TaxDocumentRows payableId={invoice.id} />}
       <AttachmentList invoice={invoice} />
       <InvoiceFacts invoice={invoice} />
       <NoteHistory payableId={invoice.id} />

@@ -45,7 +45,7 @@ function AttachmentStatus({ attachment, upload }) {
       </Caption>
     );
   }
-  if (upload.progress !== undefined) {
+  if (attachment.file && upload.progress !== undefined) {
     return <ProgressBar progress={upload.progress} />;
   }
   return (

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../api/account';
-import { SectionLabel } from '../../../components/AppText';
+import { AppText, Caption } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
 import { SettingRow } from '../../../components/SettingRow';
 import { OptionSheet } from '../../../components/Sheet';
+import { spacing } from '../../../constants/layout';
 import { CurrencyButton } from '../../Documents/CurrencyButton';
 import {
   CustomerNoteRow,
@@ -73,21 +74,19 @@ export function InvoiceFields({ form, children }) {
   const hasStoreChoice = stores.some(({ id }) => id !== form.values.storeId);
   return (
     <>
+      <View style={styles.heading}>
+        <View accessible style={styles.number}>
+          <AppText variant="bodyStrong">{t('editor.number')}</AppText>
+          <Caption>{t('editor.automatic')}</Caption>
+        </View>
+        <CurrencyButton form={form} />
+      </View>
       <CustomerField form={form} />
       <RowGroup>
-        <SettingRow
-          icon="pound"
-          title={t('editor.number')}
-          value={t('editor.automatic')}
-        />
         <IssueDateRow form={form} />
         <DueDateRow form={form} />
         <RecurrenceRow form={form} />
       </RowGroup>
-      <View style={styles.itemsHeading}>
-        <SectionLabel role="heading">{t('editor.items')}</SectionLabel>
-        <CurrencyButton form={form} />
-      </View>
       <ItemsCard form={form} />
       <RowGroup>
         <DiscountRow form={form} />
@@ -107,9 +106,6 @@ export function InvoiceFields({ form, children }) {
 }
 
 const styles = StyleSheet.create({
-  itemsHeading: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  number: { flex: 1, marginStart: 4 },
 });

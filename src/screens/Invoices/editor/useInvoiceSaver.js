@@ -60,7 +60,7 @@ export function useInvoiceSaver({ id, draftId }) {
         file,
         onProgress: progress => setUpload(attachmentId, { progress }),
       });
-      setUpload(attachmentId, undefined);
+      setUpload(attachmentId, { progress: 1 });
       return storedAttachment;
     } catch (error) {
       setUpload(attachmentId, {
