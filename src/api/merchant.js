@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import i18n from '../i18n';
 import { accountKeys } from './account';
 import { apiClient, uploadFile } from './client';
 
@@ -10,6 +11,7 @@ const PROCESSOR_POLL_INTERVAL_MS = 3000;
 export const merchantKeys = {
   bankAccount: ['merchant', 'bankAccount'],
   deletionBlockers: ['merchant', 'deletionBlockers'],
+  emailLanguage: ['emailLanguage'],
   fees: ['fees'],
   processorStatus: ['merchant', 'processorStatus'],
   settlementCurrency: ['merchant', 'settlementCurrency'],
@@ -67,6 +69,19 @@ export function useUpdateProfile() {
   return useMutation({
     /** @param {Schemas['ProfileUpdate']} body */
     mutationFn: body => apiClient.patch('/me', body),
+  });
+}
+
+/**
+ * Stores the app's language for the member's emails, once per launch. As a query it waits for the
+ * network, so the language can be changed offline.
+ */
+export function useEmailLanguageSync() {
+  useQuery({
+    queryKey: merchantKeys.emailLanguage,
+    queryFn: () => apiClient.patch('/me', { language: i18n.language }),
+    staleTime: Infinity,
+    meta: { isTransient: true, isStatic: true },
   });
 }
 

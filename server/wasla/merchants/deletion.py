@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, delete, exists, func, select
 from wasla.auth.codes import consume_code
 from wasla.auth.models import CodePurpose, OneTimeCode, User
 from wasla.database import MerchantEntity, db
-from wasla.errors import ConflictError
+from wasla.errors import ConflictError, ForbiddenError
 from wasla.gateway.interface import PayoutStatus, RefundStatus
 from wasla.i18n import _
 from wasla.merchants.models import DirectoryDeletion, Merchant
@@ -125,7 +125,7 @@ def delete_login(user: User) -> None:
     for member in db.session.scalars(select(Member).filter_by(user_id=user.id)).all():
         if member.role is Role.OWNER:
             message = _("An owner's account is deleted together with the business.")
-            raise ConflictError("owner_must_delete_business", message)
+            raise ForbiddenError("owner_must_delete_business", message)
         member.status = MemberStatus.REMOVED
         member.user_id = None
     delete_users([user.email])

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, case, func, select
+from sqlalchemy import ColumnElement, Select, case, false, func, select
 from sqlalchemy.orm import joinedload
 
 from wasla.database import db
@@ -10,7 +10,7 @@ from wasla.payments.models import Transaction
 from wasla.payouts.models import Payout, PayoutEntry
 from wasla.refunds.models import Refund
 from wasla.team.models import Member
-from wasla.team.permissions import Permission, require_permission
+from wasla.team.permissions import Permission, list_permissions
 
 UPCOMING_STATES = (PayoutStatus.PENDING, PayoutStatus.IN_TRANSIT)
 
@@ -37,8 +37,8 @@ class PayoutTotals:
 
 def select_payouts(member: Member) -> Select[Payout]:
     """The base query. A payout spans every store, so a member sees all of them or none."""
-    require_permission(member, Permission.PAYOUTS)
-    return select(Payout).where(Payout.merchant_id == member.merchant_id)
+    statement = select(Payout).where(Payout.merchant_id == member.merchant_id)
+    return statement if Permission.PAYOUTS in list_permissions(member) else statement.where(false())
 
 
 def select_entries(payout: Payout) -> Select[PayoutEntry]:

@@ -13,6 +13,7 @@ from wasla.payouts.schemas import (
     PayoutSchema,
     PayoutSummarySchema,
 )
+from wasla.team.permissions import Permission, require_permission
 
 blueprint = Blueprint("payouts", __name__, url_prefix="/payouts")
 
@@ -27,6 +28,7 @@ def fetch_payout(payout_id: UUID) -> Payout:
 @blueprint.response(200, build_page_schema(PayoutSchema))
 def list_payouts(query: dict[str, Any]) -> Page[Payout]:
     """List payouts, latest expected date first."""
+    require_permission(get_current_member(), Permission.PAYOUTS)
     return fetch_page(queries.select_payouts(get_current_member()), Payout.expected_at, query)
 
 
@@ -35,6 +37,7 @@ def list_payouts(query: dict[str, Any]) -> Page[Payout]:
 @blueprint.response(200, PayoutSummarySchema)
 def get_payout_summary() -> queries.PayoutSummary:
     """Return the next payout and the amount that is on its way."""
+    require_permission(get_current_member(), Permission.PAYOUTS)
     return queries.summarize_payouts(get_current_member())
 
 

@@ -7,10 +7,9 @@ import { useUpdateProfile } from '../../api/merchant';
 import { SettingRow } from '../../components/SettingRow';
 import { OptionSheet, Sheet } from '../../components/Sheet';
 import { FormField } from '../../components/TextField';
-import { showErrorToast, showToast } from '../../components/Toast';
+import { showToast } from '../../components/Toast';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { nameRule } from '../../utils/validation';
 import { OnlineButton } from './OnlineButton';
 
@@ -65,23 +64,14 @@ export function NameRow() {
   );
 }
 
-/** The server stores the language for emails before the app restarts in it. */
 export function LanguageRow() {
   const { t, i18n } = useTranslation('settings');
   const { device } = useAdapters();
-  const isOnline = useIsOnline();
-  const updateProfile = useUpdateProfile();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function changeLanguage(language) {
     if (language !== i18n.language) {
-      updateProfile.mutate(
-        { language },
-        {
-          onSuccess: () => device.restartInLanguage(language),
-          onError: showErrorToast,
-        },
-      );
+      device.restartInLanguage(language);
     }
   }
 
@@ -90,9 +80,7 @@ export function LanguageRow() {
       <SettingRow
         icon="web"
         title={t('you.language')}
-        hint={isOnline ? undefined : t('offline.required')}
         value={t(`languages.${i18n.language}`)}
-        disabled={!isOnline || updateProfile.isPending}
         onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet

@@ -1,3 +1,4 @@
+import { useEmailLanguageSync } from '../../api/merchant';
 import { BrandingScreen } from './BrandingScreen';
 import { BusinessProfileScreen } from './BusinessProfileScreen';
 import { DefaultTaxScreen } from './DefaultTaxScreen';
@@ -13,3 +14,8 @@ export const screens = {
   Fees: FeesScreen,
   Reminders: RemindersScreen,
 };
+
+export function BackgroundTask() {
+  useEmailLanguageSync();
+  return null;
+}

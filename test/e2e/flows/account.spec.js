@@ -34,7 +34,7 @@ test('acceptance 1: a new user onboards, connects the processor and can charge',
   await expect(getButton(page, CHARGE_BUTTON_NAME)).toBeEnabled();
   await expect(getVisibleText(page, 'Finish account setup')).toHaveCount(0);
   for (const [tab, emptyTitle] of [
-    ['Links', t('links:empty.title')],
+    ['Links', t('links:empty.all.title')],
     ['Transactions', t('transactions:empty.title')],
     ['Customers', t('customers:empty.title')],
   ]) {
