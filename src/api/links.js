@@ -25,7 +25,7 @@ export function useCacheLink() {
 
 export function useUpdateLink(id) {
   return useMutation({
-    /** @param {Schemas['LinkInput']} body */
+    /** @param {Schemas['LinkUpdate']} body */
     mutationFn: body => apiClient.put(`/links/${id}`, body),
     onSuccess: useCacheLink(),
   });

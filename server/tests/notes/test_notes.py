@@ -109,6 +109,17 @@ def test_note_at_link_creation_starts_the_history(client):
     assert list_bodies(client, f"/payables/{link_id}/notes") == ["Regular customer"]
 
 
+@pytest.mark.parametrize(("text", "expected"), [("Old", ["Old"]), ("New", ["New", "Old"])])
+def test_link_update_adds_a_note_that_is_not_in_the_history(client, text, expected):
+    body = {"items": [{"name": "Roses", "unitMinor": 100}], "internalNote": "Old"}
+    link_id = client.post("/links", json=body).json["id"]
+
+    response = client.put(f"/links/{link_id}", json={**body, "internalNote": text})
+
+    assert response.status_code == 200
+    assert list_bodies(client, f"/payables/{link_id}/notes") == expected
+
+
 def test_notes_reach_neither_the_page_nor_the_receipt(client, anonymous_client, link, transaction):
     client.post(f"/payables/{link.id}/notes", json={"body": "Internal remark"})
     client.post(f"/transactions/{transaction.id}/notes", json={"body": "Internal remark"})

@@ -13,6 +13,7 @@ from wasla.links.schemas import (
     LinkPreviewSchema,
     LinkQuerySchema,
     LinkSchema,
+    LinkUpdateSchema,
     ListedType,
     PayableQuerySchema,
     PayableRowSchema,
@@ -56,7 +57,7 @@ def get_link(link_id: UUID) -> queries.PayableSummary:
 
 @blueprint.put("/links/<uuid:link_id>")
 @require_member
-@blueprint.arguments(LinkInputSchema)
+@blueprint.arguments(LinkUpdateSchema)
 @blueprint.response(200, LinkSchema)
 def update_link(body: dict[str, Any], link_id: UUID) -> queries.PayableSummary:
     """Replace a link's fields, until its first payment attempt. Its URL stays the same."""

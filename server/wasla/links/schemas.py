@@ -18,12 +18,18 @@ class LinkInputSchema(DocumentInputSchema):
     expires_at = fields.AwareDateTime(default_timezone=UTC, load_default=None)
 
 
-class LinkCreateSchema(LinkInputSchema):
+class LinkUpdateSchema(LinkInputSchema):
+    internal_note = NoteText(
+        load_default="",
+        metadata={"description": "Added to the note history, unless it is already there."},
+    )
+
+
+class LinkCreateSchema(LinkUpdateSchema):
     id = fields.UUID(
         load_default=None,
         metadata={"description": "Client-generated. A repeated id returns the existing link."},
     )
-    internal_note = NoteText(load_default="")
 
 
 class LinkPreviewSchema(ApiSchema):

@@ -8,6 +8,7 @@ from wasla.errors import ConflictError, FieldError
 from wasla.i18n import _
 from wasla.links.queries import summarize_payable
 from wasla.merchants.onboarding import require_payments_enabled
+from wasla.notes.queries import select_notes
 from wasla.notes.service import add_note
 from wasla.payables.documents import create_document_once, set_document_fields
 from wasla.payables.models import Payable, PayableState, PaymentLink
@@ -36,14 +37,18 @@ def set_link_fields(link: Payable, member: Member, body: dict[str, Any]) -> None
     link.state = PayableState.ACTIVE
 
 
+def add_internal_note(link: Payable, member: Member, text: str) -> None:
+    """An edited draft sends `text` in both its create and its update request; store it once."""
+    if text and db.session.scalar(select_notes(link.id).filter_by(body=text)) is None:
+        add_note(member, text, link.id)
+
+
 def add_link(member: Member, link_id: UUID, body: dict[str, Any]) -> PaymentLink:
     require_payments_enabled(member.merchant)
     link = PaymentLink(id=link_id, merchant_id=member.merchant_id, created_by=member.id)
     set_link_fields(link, member, body)
     db.session.add(link)
-    if body["internal_note"]:
-        db.session.flush()
-        add_note(member, body["internal_note"], link.id)
+    add_internal_note(link, member, body["internal_note"])
     return link
 
 
@@ -56,7 +61,7 @@ def create_link(member: Member, body: dict[str, Any]) -> PaymentLink:
 
 
 def update_link(link: Payable, member: Member, body: dict[str, Any]) -> None:
-    """Replace the fields of `link`. Starting a payment takes the same lock as this edit."""
+    """Apply a loaded LinkUpdateSchema. Starting a payment takes the same lock as this edit."""
     require_payments_enabled(member.merchant)
     get_rates()  # A cache miss calls the processor, which must not happen under the lock.
     lock_row(link)
@@ -64,6 +69,7 @@ def update_link(link: Payable, member: Member, body: dict[str, Any]) -> None:
         message = _("This link can no longer be edited. Duplicate it to make changes.")
         raise ConflictError("not_editable", message)
     set_link_fields(link, member, body)
+    add_internal_note(link, member, body["internal_note"])
     db.session.commit()
 
 

@@ -63,12 +63,19 @@ function ActiveLinkActions({ link }) {
   const offlineHint = isOnline ? undefined : t('offline.required');
   return (
     <RowGroup>
-      {link.type === 'link' && (
+      {link.type === 'link' && !link.isEditable && (
+        <SettingRow
+          icon="lock-outline"
+          title={t('detail.locked')}
+          hint={t('detail.lockedHint')}
+        />
+      )}
+      {link.isEditable && (
         <SettingRow
           icon="pencil-outline"
           title={t('editor.editTitle')}
-          hint={link.isEditable ? offlineHint : t('detail.notEditable')}
-          disabled={!link.isEditable || !isOnline}
+          hint={offlineHint}
+          disabled={!isOnline}
           onPress={() => navigation.navigate('LinkEditor', { id: link.id })}
         />
       )}

@@ -24,19 +24,15 @@ function TotalsRow({ link }) {
     <View accessible style={styles.totals}>
       <View style={styles.count}>
         <AppText variant="bodyStrong">
-          {paymentCount > 0
-            ? t('paymentCount', { count: paymentCount })
-            : t('detail.noPayments')}
+          {t('paymentCount', { count: paymentCount })}{' '}
         </AppText>
         {refundedMinor > 0 && (
           <Caption>{t('detail.refunded', { amount: refunded })}</Caption>
         )}
       </View>
-      {paymentCount > 0 && (
-        <AppText variant="title">
-          {formatMoney(paymentTotalMinor, currency)}
-        </AppText>
-      )}
+      <AppText variant="title">
+        {formatMoney(paymentTotalMinor, currency)}
+      </AppText>
     </View>
   );
 }
@@ -61,7 +57,16 @@ export function LinkPayments({ link, refetchInterval }) {
   }
   return (
     <RowGroup>
-      <TotalsRow link={link} />
+      {link.paymentCount > 0 ? (
+        <TotalsRow link={link} />
+      ) : (
+        <SettingRow
+          icon="cash-multiple"
+          title={t(
+            link.state === 'active' ? 'detail.noPayments' : 'detail.neverPaid',
+          )}
+        />
+      )}
       {isMissingPayments && (
         <SettingRow
           icon={query.isPaused ? 'cloud-off-outline' : 'refresh'}
@@ -72,7 +77,8 @@ export function LinkPayments({ link, refetchInterval }) {
       {query.data?.map(transaction => (
         <TransactionRow
           key={transaction.id}
-          transaction={transaction}
+          // Every row would repeat the link's title; without it a row names the card.
+          transaction={{ ...transaction, title: '' }}
           showsDate
         />
       ))}

@@ -6,7 +6,9 @@ import { ScreenHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { MessageState } from '../../components/StateViews';
 import { colors } from '../../constants/colors';
+import { radii, spacing } from '../../constants/layout';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useBottomMargin } from '../../hooks/useInsets';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 /** With `preview=1` the page cannot take a payment and does not count as opened. */
@@ -18,6 +20,7 @@ function buildPreviewUrl(url, language) {
 function PreviewPage({ url }) {
   const { t, i18n } = useTranslation();
   const { WebPage } = useAdapters();
+  const marginBottom = useBottomMargin();
   const [status, setStatus] = useState('loading');
 
   if (status === 'failed') {
@@ -33,7 +36,7 @@ function PreviewPage({ url }) {
     );
   }
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { marginBottom }]}>
       <WebPage
         url={buildPreviewUrl(url, i18n.language)}
         onLoad={() => setStatus('loaded')}
@@ -71,6 +74,15 @@ export function PagePreviewScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
+  page: {
+    flex: 1,
+    marginHorizontal: spacing.smallGap,
+    marginTop: spacing.smallGap,
+    borderRadius: radii.innerHeader,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
   spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -1,4 +1,3 @@
-const { urls } = require('../support/stack');
 const {
   getButton,
   getField,
@@ -18,11 +17,17 @@ const {
   submitSheet,
   swipeRow,
 } = require('../support/links');
+const { urls } = require('../support/stack');
 
 async function waitForSharedUrl(page) {
   await expect.poll(async () => (await readPhone(page)).shares).toHaveLength(1);
   const [{ message }] = (await readPhone(page)).shares;
   return message.split('\n').pop();
+}
+
+async function dropResponse(route) {
+  await route.fetch();
+  await route.abort();
 }
 
 async function listLinks(user) {
@@ -128,10 +133,6 @@ test('a save whose response is lost ends as one link', async ({
   await openApp(owner);
   await openLinkEditor(page, t);
   await addItem(page, t, { name: 'Birthday roses', price: '200' });
-  async function dropResponse(route) {
-    await route.fetch();
-    await route.abort();
-  }
   await page.route(`${urls.api}/links`, dropResponse, { times: 1 });
 
   await getButton(page, 'Save & share').click();
@@ -139,6 +140,30 @@ test('a save whose response is lost ends as one link', async ({
   await expect(getVisibleText(page, 'Your draft has synced')).toBeVisible();
   await expect(getRow(page, 'Birthday roses')).toHaveCount(1);
   expect(await listLinks(owner)).toHaveLength(1);
+});
+
+test('an edit of a draft reaches the link that its lost request created', async ({
+  page,
+  openApp,
+  owner,
+  t,
+}) => {
+  await openApp(owner);
+  await openLinkEditor(page, t);
+  await addItem(page, t, { name: 'Birthday roses', price: '200' });
+  await page.route(`${urls.api}/links`, dropResponse);
+  await getButton(page, 'Save & share').click();
+  await getRow(page, /Birthday roses.*Draft/).click();
+  await goOffline(page);
+  await getButton(page, 'One more: Birthday roses').click();
+  await getButton(page, 'Save draft').click();
+  await expect(getRow(page, /AED 420.00.*Draft/)).toBeVisible();
+
+  await page.unroute(`${urls.api}/links`);
+  await goOnline(page);
+
+  await expect(getRow(page, /AED 420.00.*Active/)).toBeVisible();
+  expect(await listLinks(owner)).toMatchObject([{ amountMinor: 42000 }]);
 });
 
 test('a swipe voids a link after a confirmation', async ({

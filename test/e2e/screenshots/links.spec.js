@@ -1,4 +1,4 @@
-const { CARDS, createOwner, setProcessorStatus } = require('../support/api');
+const { CARDS, setProcessorStatus } = require('../support/api');
 const {
   getButton,
   getField,
@@ -170,7 +170,8 @@ test('links list', async ({
     'multi-use': samples.workshop,
   })) {
     await getRow(page, title).click();
-    await getButton(page, t('notes:add')).scrollIntoViewIfNeeded();
+    await getButton(page, t('notes:add')).waitFor();
+    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
     await capture(`link-detail-${name}`);
     await getButton(page, t('actions.back')).click();
   }
@@ -206,9 +207,15 @@ test('link drafts', async ({ page, openApp, owner, capture, t, language }) => {
   await capture('link-editor-refused-draft');
 });
 
-test('links that fail to load', async ({ page, openApp, capture, t }) => {
+test('links that fail to load', async ({
+  page,
+  openApp,
+  owner,
+  capture,
+  t,
+}) => {
   await page.route(`${urls.api}/payables`, route => route.abort());
-  await openApp(await createOwner());
+  await openApp(owner);
   await openTab(page, t('tabs.LinksFull'));
   await capture('links-loading');
   await getButton(page, t('actions.retry')).waitFor();
