@@ -18,12 +18,14 @@ from wasla.payables.models import Payable, PayableState, PayableType
 from wasla.payables.queries import select_payables
 from wasla.payments.models import Transaction
 from wasla.payments.queries import select_transactions
-from wasla.search import match_search
+from wasla.search import build_search_text, match_search
 from wasla.team.models import Member
 
 # Longer than a 3-D Secure challenge stays open, so the window includes every ordinary capture.
 RECENT_PAYMENT_WINDOW = timedelta(minutes=30)
 RECENT_PAYMENT_LIMIT = 20
+# On SQLite each word binds up to 3 * MAX_CANDIDATE_COUNT of a statement's 32,766 parameters.
+MAX_SEARCH_WORD_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -121,9 +123,10 @@ def fetch_summary_page(
     member: Member, listed_type: ListedType | None, query: dict[str, Any]
 ) -> SummaryPage:
     """Return one page of Links & Invoices, newest first. `query` is a loaded LinkQuerySchema."""
+    words = sorted(build_search_text(query["q"]).split(), key=len, reverse=True)
     statement = (
         select_listed_payables(member, listed_type)
-        .where(*(match_word(member, word) for word in query["q"].split()))
+        .where(*(match_word(member, word) for word in words[:MAX_SEARCH_WORD_COUNT]))
         .options(joinedload(Payable.customer))
     )
     if query["state"]:
