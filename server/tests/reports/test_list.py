@@ -41,6 +41,16 @@ def test_pages_list_every_transaction_newest_first(client, sandbox, owner):
     assert list_all_ids(client, limit=2) == get_ids(*reversed(payments))
 
 
+def test_row_agrees_with_the_detail(client, sandbox, owner):
+    payment = create_payment(sandbox, owner)
+
+    [row] = client.get("/transactions").json["items"]
+
+    detail = client.get(f"/transactions/{payment.id}").json
+    assert datetime.fromisoformat(row.pop("createdAt")) == payment.created_at
+    assert row == {key: detail[key] for key in row}
+
+
 def test_state_filter(client, sandbox, owner):
     paid = create_payment(sandbox, owner)
     declined = create_payment(sandbox, owner, card_number=DECLINED_CARD)

@@ -3,9 +3,9 @@
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, Select, case, func, literal_column
+from sqlalchemy import ColumnElement, Date, Interval, Select, case, func, literal, literal_column
 
-from wasla.database import db
+from wasla.database import is_sqlite
 from wasla.merchants.models import Merchant
 from wasla.payments.models import Transaction
 
@@ -40,6 +40,7 @@ def select_payment_figures(statement: Select[Transaction], merchant: Merchant) -
 
 
 def build_local_date(utc_offset_minutes: int) -> ColumnElement[date]:
-    if db.engine.dialect.name == "sqlite":
+    if is_sqlite():
         return func.date(Transaction.created_at, f"{utc_offset_minutes} minutes", type_=Date)
-    return func.date(Transaction.created_at + timedelta(minutes=utc_offset_minutes), type_=Date)
+    utc_offset = literal(timedelta(minutes=utc_offset_minutes), Interval)
+    return func.date(Transaction.created_at + utc_offset, type_=Date)

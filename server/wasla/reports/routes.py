@@ -1,6 +1,8 @@
 from typing import Any
 from uuid import UUID
 
+import msgspec
+from flask import Response
 from flask_smorest import Blueprint
 from sqlalchemy.orm import Bundle
 
@@ -18,20 +20,28 @@ from wasla.reports.schemas import (
 
 blueprint = Blueprint("transactions", __name__, url_prefix="/transactions")
 
-LIST_COLUMNS: Bundle[Any] = Bundle(
-    "row", *(getattr(Transaction, name) for name in TransactionRowSchema().fields)
-)
+ROW_FIELDS = TransactionRowSchema().fields
+ROW_KEYS = [field.data_key for field in ROW_FIELDS.values()]
+ROW_COLUMNS: Bundle[Any] = Bundle("row", *(getattr(Transaction, name) for name in ROW_FIELDS))
+
+
+def encode_page(page: Page[Any]) -> Response:
+    """Encode rows of ROW_COLUMNS directly: dumping them with the schema took half the request."""
+    items = [dict(zip(ROW_KEYS, row, strict=True)) for row in page.items]
+    body = msgspec.json.encode({"items": items, "nextCursor": page.next_cursor})
+    return Response(body, mimetype="application/json")
 
 
 @blueprint.get("")
 @require_member
 @blueprint.arguments(TransactionListQuerySchema, location="query")
 @blueprint.response(200, TransactionRowPageSchema)
-def list_transactions(query: dict[str, Any]) -> Page[Any]:
+def list_transactions(query: dict[str, Any]) -> Response:
     """List the transactions of a filter, newest first."""
     page_query = {"cursor": query.pop("cursor"), "limit": query.pop("limit")}
     filters = TransactionFilter(**query)
-    return queries.fetch_transaction_rows(get_current_member(), filters, LIST_COLUMNS, page_query)
+    page = queries.fetch_transaction_rows(get_current_member(), filters, ROW_COLUMNS, page_query)
+    return encode_page(page)
 
 
 @blueprint.get("/<uuid:transaction_id>")

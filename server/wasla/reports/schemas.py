@@ -50,10 +50,6 @@ class TransactionRowSchema(TransactionSummarySchema):
     settlement_fee_minor = fields.Integer(required=True, allow_none=True)
     settlement_refunded_minor = fields.Integer(required=True)
 
-    def get_attribute(self, row: Any, attribute: str, default: Any) -> Any:
-        """The default tries `row[attribute]` first, which raises once per field on a Row."""
-        return getattr(row, attribute)
-
 
 TransactionRowPageSchema = build_page_schema(TransactionRowSchema)
 

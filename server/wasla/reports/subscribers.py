@@ -21,9 +21,8 @@ def add_captured_payment(transaction: Transaction) -> None:
 
 @balance_recorded.connect
 def add_network_cost(transaction: Transaction) -> None:
-    added_fee_minor = (
-        transaction.settlement_fee_minor or 0
-    ) - transaction.settlement_known_fee_minor
+    total_fee_minor = transaction.settlement_fee_minor or 0
+    added_fee_minor = total_fee_minor - transaction.settlement_known_fee_minor
     add_to_daily_total(transaction, pending_count=-1, fee_minor=added_fee_minor)
 
 

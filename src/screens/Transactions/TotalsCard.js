@@ -104,10 +104,10 @@ export function TotalsCard({ query, params, range, onPressRange }) {
         <RangeChip range={range} onPress={onPressRange} />
       </View>
       {!totals && <TotalsFallback query={query} />}
-      {totals && (
+      {totals?.days.length > 0 && (
         <DailyChart
           totals={totals}
-          from={params.from ?? totals.days[0]?.date ?? today}
+          from={params.from ?? totals.days[0].date}
           to={params.to ?? today}
         />
       )}

@@ -81,7 +81,13 @@ function TransactionContent({ transaction }) {
       <NoteHistory transactionId={transaction.id} />
       <TransactionFacts transaction={transaction} />
       {isCaptured && <ReceiptHistory transaction={transaction} />}
-      {isCaptured && <TaxDocumentRows transactionId={transaction.id} />}
+      {isCaptured && (
+        <TaxDocumentRows
+          // A completed refund adds a credit note, which a remount fetches.
+          key={transaction.refundedMinor}
+          transactionId={transaction.id}
+        />
+      )}
     </>
   );
 }

@@ -51,6 +51,7 @@ async function addEarlierDays(route) {
 }
 
 test('list and summary', async ({ page, owner, openApp, capture, t }) => {
+  const store = await owner.post('/stores', { name: 'Marina' });
   await openApp(owner);
   await openTab(page, t('tabs.Transactions'));
   await getButton(page, t('transactions:empty.action')).waitFor();
@@ -59,7 +60,6 @@ test('list and summary', async ({ page, owner, openApp, capture, t }) => {
   await getVisibleText(page, t('transactions:summary.emptyTitle')).waitFor();
   await capture('summary-empty');
 
-  const store = await owner.post('/stores', { name: 'Marina' });
   for (const name of ['Sara Nasser', 'عمر صالح', 'Layla Haddad']) {
     const customer = await owner.post('/customers', {
       name,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../../src/api/ApiError';
 import { apiClient } from '../../../src/api/client';
@@ -20,6 +20,13 @@ function mockApi(responses) {
   });
 }
 
+/** Each screen starts further queries once its first one has data. */
+async function settleQueries() {
+  for (let round = 0; round < 3; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(50));
+  }
+}
+
 function renderDetail({ transaction, refunds = [], receipts = [], account }) {
   mockApi({
     '/transactions/transaction-1': { ...TRANSACTION, ...transaction },
@@ -30,15 +37,18 @@ function renderDetail({ transaction, refunds = [], receipts = [], account }) {
     account,
     params: { id: TRANSACTION.id },
   });
-  return screen.findByText('Taken by');
+  return settleQueries();
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 test('failed totals show an error and no zero', async () => {
   mockApi({ '/transactions/totals': new ApiError({ status: 500 }) });
 
   renderWithProviders(TransactionsScreen);
+  await settleQueries();
 
-  await screen.findByText("We couldn't load your totals.");
+  expect(screen.getByText("We couldn't load your totals.")).toBeVisible();
   expect(screen.queryByText(/0\.00/)).toBeNull();
 });
 
@@ -52,7 +62,7 @@ test('a member without the refunds permission cannot refund', async () => {
 test('a pending refund shows as pending', async () => {
   await renderDetail({ refunds: [{ ...REFUND, state: 'pending' }] });
 
-  await screen.findByText('Item returned');
+  expect(screen.getByText('Item returned')).toBeVisible();
   expect(screen.getByText('Pending')).toBeVisible();
 });
 
@@ -61,7 +71,7 @@ test('a failed receipt offers to resend', async () => {
 
   await renderDetail({ receipts: [receipt] });
 
-  expect(await screen.findByText(/check the address and resend/)).toBeVisible();
+  expect(screen.getByText(/check the address and resend/)).toBeVisible();
 });
 
 test.each([
