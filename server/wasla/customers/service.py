@@ -2,12 +2,13 @@ from typing import Any
 
 from sqlalchemy import delete
 from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm.exc import StaleDataError
 
 from wasla.customers.models import Customer, CustomerSource
 from wasla.customers.normalization import parse_phone
 from wasla.customers.queries import select_customers
 from wasla.database import build_insert, db
-from wasla.errors import FieldError
+from wasla.errors import FieldError, NotFoundError
 from wasla.i18n import _
 from wasla.merchants.models import Country
 from wasla.payments.models import Transaction
@@ -35,6 +36,8 @@ def save_customer(member: Member, customer: Customer, values: dict[str, Any]) ->
     except IntegrityError as error:
         db.session.rollback()
         raise build_duplicate_email_error(member, values["email"]) from error
+    except StaleDataError as error:  # Another request deleted the customer.
+        raise NotFoundError from error
     return customer
 
 
