@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
+import { AppText, Caption } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
 import { SettingRow } from '../../components/SettingRow';
 import { showToast } from '../../components/Toast';
+import { spacing } from '../../constants/layout';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useDates } from '../../hooks/useDates';
 import { isolateLeftToRight } from '../../utils/bidi';
@@ -29,14 +30,20 @@ export function CustomerDetails({ customer }) {
   }
 
   return (
-    <RowGroup>
-      <ListRow
-        leading={<Avatar name={name} />}
-        title={name}
-        subtitle={t(`detail.sources.${customer.source}`, {
-          date: formatDate(customer.createdAt),
-        })}
-      />
+    <RowGroup style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar name={name} />
+        <View style={styles.name}>
+          <AppText role="heading" variant="title">
+            {name}
+          </AppText>
+          <Caption>
+            {t(`detail.sources.${customer.source}`, {
+              date: formatDate(customer.createdAt),
+            })}
+          </Caption>
+        </View>
+      </View>
       {phone ? (
         <SettingRow
           icon="phone-outline"
@@ -65,10 +72,21 @@ export function CustomerDetails({ customer }) {
         <SettingRow
           icon="card-account-details-outline"
           title={taxNumber}
-          value={t('fields.taxNumber')}
+          hint={t('fields.taxNumber')}
         />
       ) : null}
       {notes ? <SettingRow icon="note-text-outline" title={notes} /> : null}
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginVertical: spacing.smallGap },
+  identity: {
+    padding: spacing.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+  },
+  name: { flex: 1 },
+});

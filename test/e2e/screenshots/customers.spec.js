@@ -83,6 +83,40 @@ test('customers', async ({ page, openApp, owner, capture, t }) => {
   await capture('customers-no-matches-small');
 });
 
+test('customer and store pickers', async ({
+  page,
+  openApp,
+  owner,
+  capture,
+  t,
+}) => {
+  await owner.post('/stores', { name: 'Marina Mall' });
+  await owner.post('/customers', { name: 'سارة ناصر', phone: '0559876543' });
+  await owner.post('/customers', {
+    name: 'Layla Haddad',
+    email: 'layla@example.com',
+  });
+  await openApp(owner);
+  await getButton(page, t('charge:changeStore', { name: 'Jumeirah' })).click();
+  await capture('store-picker');
+  await page.getByRole('radio', { name: 'Marina Mall' }).click();
+
+  await openTab(page, t('tabs.Customers'));
+  await getRow(page, 'Layla Haddad').click();
+  await getButton(page, t('customers:detail.charge')).click();
+  await getButton(page, 'Layla Haddad').click();
+  await getVisibleText(page, '+971 55 987 6543').last().waitFor();
+  await capture('customer-picker');
+
+  await getField(page, t('customers:search')).fill('Noura');
+  await getVisibleText(page, t('customers:picker.empty')).waitFor();
+  await capture('customer-picker-no-matches');
+  await getButton(page.getByRole('dialog'), t('customers:new')).click();
+  await capture('customer-picker-new');
+  await getButton(page, t('customers:picker.save')).click();
+  await getButton(page, 'Noura').waitFor();
+});
+
 test('customer import', async ({ page, openApp, owner, capture, t }) => {
   await openApp(owner, { isContactsAccessGranted: false });
   await openTab(page, t('tabs.Customers'));
