@@ -15,8 +15,8 @@ import { useAdapters } from '../../hooks/useAdapters';
 
 /**
  * The bank's 3-D Secure check, shown while mounted. `onFinish` receives 'completed' when the page
- * returns, 'cancelled' when the merchant closes it, and 'unknown' when it is closed after a load
- * error, as the bank may have received the answer. Only the server knows whether the check passed.
+ * returns, 'cancelled' when the merchant closes it, and 'unknown' when they ask for the result
+ * after a load error. Only the server knows whether the check passed.
  */
 export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
   const { t } = useTranslation('cardPresent');
@@ -24,8 +24,7 @@ export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [pageStatus, setPageStatus] = useState('loading');
-  const hasFailed = pageStatus === 'failed';
-  const closeSheet = () => onFinish(hasFailed ? 'unknown' : 'cancelled');
+  const cancelChallenge = () => onFinish('cancelled');
 
   return (
     <Modal
@@ -33,7 +32,7 @@ export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={closeSheet}
+      onRequestClose={cancelChallenge}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -50,11 +49,11 @@ export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
             </View>
             <Button
               variant="text"
-              title={t(hasFailed ? 'actions.close' : 'actions.cancel')}
-              onPress={closeSheet}
+              title={t('actions.cancel')}
+              onPress={cancelChallenge}
             />
           </View>
-          {hasFailed ? (
+          {pageStatus === 'failed' ? (
             <MessageState
               icon="cloud-off-outline"
               tone="error"
@@ -62,7 +61,13 @@ export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
               message={t('challenge.failedMessage')}
               actionLabel={t('actions.retry')}
               onAction={() => setPageStatus('loading')}
-            />
+            >
+              <Button
+                variant="text"
+                title={t('challenge.checkPayment')}
+                onPress={() => onFinish('unknown')}
+              />
+            </MessageState>
           ) : (
             <View style={styles.fill}>
               <ChallengePage

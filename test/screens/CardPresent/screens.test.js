@@ -241,10 +241,10 @@ describe('ChallengeSheet', () => {
     expect(onFinish.mock.calls).toEqual([['cancelled']]);
   });
 
-  test("finishes as 'unknown' when closed after a load error", async () => {
+  test("finishes as 'unknown' on a request for the result after a load error", async () => {
     fireEvent(screen.getByTestId('page'), 'error');
 
-    await pressButton('Close');
+    await pressButton(/Check the payment/);
 
     expect(onFinish.mock.calls).toEqual([['unknown']]);
   });
