@@ -24,14 +24,13 @@ const CARD_INPUT_PROPS = {
   importantForAutofill: 'no',
 };
 
-// No network's usual number is longer. A 19-digit number continues after a tap on the field.
-const USUAL_NUMBER_LENGTHS = { amex: 15, other: 16 };
+// Shorter numbers are rare, and one in ten prefixes of a longer number passes the Luhn check.
+const MIN_COMPLETE_LENGTH = 15;
 
 function isNumberComplete(number) {
-  const usualLength =
-    USUAL_NUMBER_LENGTHS[detectCardBrand(number)] ?? USUAL_NUMBER_LENGTHS.other;
   return (
-    extractDigits(number).length >= usualLength && isValidCardNumber(number)
+    extractDigits(number).length >= MIN_COMPLETE_LENGTH &&
+    isValidCardNumber(number)
   );
 }
 
@@ -77,7 +76,6 @@ export function CardFields({ form }) {
     <>
       <FormField
         {...buildFieldProps('number')}
-        icon="credit-card-outline"
         trailing={
           brand && (
             <AppText variant="label" color={colors.goldOnLight}>

@@ -16,8 +16,8 @@ import { useCardRecognition } from './useCardRecognition';
 // ISO/IEC 7810 ID-1: 85.60 by 53.98 mm.
 const CARD_ASPECT_RATIO = 85.6 / 53.98;
 
-/** The camera inside a card-shaped guide. It starts once `hasAccess` is true. */
-export function CardScanner({ draft, hasAccess, onScan, onError, onKeyCard }) {
+/** The camera inside a card-shaped guide. It runs while `isActive`. */
+export function CardScanner({ draft, isActive, onScan, onError, onKeyCard }) {
   const { t } = useTranslation('cardPresent');
   const { CameraView } = useAdapters().cardCamera;
   const paddingBottom = useBottomMargin() + spacing.smallGap;
@@ -45,7 +45,7 @@ export function CardScanner({ draft, hasAccess, onScan, onError, onKeyCard }) {
         <HeroAmount amountMinor={draft.totalMinor} currency={draft.currency} />
         <View style={styles.halo}>
           <View style={styles.guide}>
-            {hasAccess && (
+            {isActive && (
               <CameraView
                 isTorchOn={isTorchOn}
                 onStart={setCamera}

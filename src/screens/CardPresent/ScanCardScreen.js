@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -38,6 +39,7 @@ function ScanNotice({ reason }) {
 export function ScanCardScreen({ navigation, route }) {
   const { draft } = route.params;
   const { cardCamera } = useAdapters();
+  const isFocused = useIsFocused();
   const [access, setAccess] = useState('requesting');
   const [scannedCard, setScannedCard] = useState(null);
 
@@ -73,7 +75,7 @@ export function ScanCardScreen({ navigation, route }) {
   return (
     <CardScanner
       draft={draft}
-      hasAccess={access === 'granted'}
+      isActive={access === 'granted' && isFocused}
       onScan={handleScan}
       onError={() => setAccess('unavailable')}
       onKeyCard={() => navigation.replace('KeyCard', { draft })}

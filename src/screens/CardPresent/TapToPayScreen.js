@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -57,12 +58,13 @@ export function TapToPayScreen({ navigation, route }) {
   const { t } = useTranslation('cardPresent');
   const { device } = useAdapters();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const paddingBottom = useBottomMargin() + spacing.smallGap;
   const { height } = useWindowDimensions();
   const availability = useTapToPayAvailability(draft.currency);
   const tap = useTapCollection(
     draft,
-    availability.status === 'available' && isOnline,
+    availability.status === 'available' && isOnline && isFocused,
   );
 
   const status = selectStatus({
@@ -71,6 +73,7 @@ export function TapToPayScreen({ navigation, route }) {
     tapStatus: tap.status,
   });
   const { appearance = 'stopped', icon, action } = STATUS_VIEWS[status];
+  const isQrOnlyOption = status === 'currency' || status === 'unsupported';
   const title = t(`tap.${status}.title`);
   const message = t(`tap.${status}.message`, { currency: draft.currency });
   const actions = {
@@ -121,7 +124,7 @@ export function TapToPayScreen({ navigation, route }) {
         />
       )}
       <Button
-        variant={appearance === 'stopped' && !action ? 'gold' : 'onDark'}
+        variant={isQrOnlyOption ? 'gold' : 'onDark'}
         icon={METHOD_ICONS.qr}
         title={t('tap.showQr')}
         disabled={!isOnline || status === 'processing'}

@@ -18,7 +18,8 @@ const { expect, test } = require('../support/fixtures');
 const FAST_READER = { cardEntryDelayMs: 10 };
 
 async function listTransactions(user) {
-  return (await user.get('/transactions')).items;
+  const { items } = await user.get('/transactions');
+  return Promise.all(items.map(({ id }) => user.get(`/transactions/${id}`)));
 }
 
 test('a card and both phone wallets pay by tap', async ({
