@@ -24,13 +24,11 @@ const CARD_INPUT_PROPS = {
   importantForAutofill: 'no',
 };
 
-// Shorter numbers are rare, and one in ten prefixes of a longer number passes the Luhn check.
-const MIN_COMPLETE_LENGTH = 15;
-
+/** Ignores valid numbers below the usual length, as one in ten prefixes passes the Luhn check. */
 function isNumberComplete(number) {
+  const usualLength = detectCardBrand(number) === 'amex' ? 15 : 16;
   return (
-    extractDigits(number).length >= MIN_COMPLETE_LENGTH &&
-    isValidCardNumber(number)
+    extractDigits(number).length >= usualLength && isValidCardNumber(number)
   );
 }
 
