@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 
 import { ChallengeSheet } from '../../../src/screens/CardPresent/ChallengeSheet';
@@ -138,7 +143,8 @@ describe('Key card', () => {
     const tokenizeCard = createPendingCall();
     await submitCard(tokenizeCard);
 
-    await pressButton('Charge USD 85.00');
+    // fireEvent would call Button's own onPress prop and skip its loading check.
+    await userEvent.press(screen.getByRole('button', { name: /^Charge/ }));
 
     expect(tokenizeCard).toHaveBeenCalledTimes(1);
   });
