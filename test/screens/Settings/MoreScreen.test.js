@@ -1,0 +1,77 @@
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { apiClient } from '../../../src/api/client';
+import { deleteUserDrafts, saveDraft } from '../../../src/drafts/draftStorage';
+import { MoreScreen } from '../../../src/screens/Settings/MoreScreen';
+import {
+  OWNER_ACCOUNT,
+  renderWithProviders,
+} from '../../support/renderWithProviders';
+
+const RESTRICTED_ROWS = [
+  'Payouts',
+  'Bank account',
+  'Card processor',
+  'Team',
+  'Business profile',
+  'Leave business',
+];
+
+async function renderMore({
+  permissions = OWNER_ACCOUNT.permissions,
+  adapters,
+} = {}) {
+  const merchant = { ...OWNER_ACCOUNT.merchant, reminderOffsets: [0] };
+  const account = { ...OWNER_ACCOUNT, merchant, permissions };
+  jest.spyOn(apiClient, 'get').mockResolvedValue(account);
+  renderWithProviders(MoreScreen, { account, adapters });
+  await screen.findByText('Sign out');
+}
+
+afterEach(async () => {
+  screen.unmount();
+  onlineManager.setOnline(true);
+  await deleteUserDrafts(OWNER_ACCOUNT.userId);
+});
+
+test.each([
+  [
+    'an owner',
+    OWNER_ACCOUNT.permissions,
+    ['Payouts', 'Bank account', 'Card processor', 'Team', 'Business profile'],
+  ],
+  [
+    'a store manager',
+    ['team', 'business_settings'],
+    ['Team', 'Business profile', 'Leave business'],
+  ],
+  ['a staff member', [], ['Leave business']],
+])('%s sees only their rows', async (_role, permissions, expectedRows) => {
+  await renderMore({ permissions });
+
+  expect(RESTRICTED_ROWS.filter(title => screen.queryByText(title))).toEqual(
+    expectedRows,
+  );
+});
+
+test('signing out warns about an unsynced draft', async () => {
+  await saveDraft(OWNER_ACCOUNT.userId, { id: 'draft-1', type: 'link' });
+  await renderMore();
+
+  await waitFor(() => {
+    fireEvent.press(screen.getAllByText('Sign out')[0]);
+    expect(screen.getByText(/1 draft on this phone hasn't/)).toBeOnTheScreen();
+  });
+});
+
+test('the language can be changed offline', async () => {
+  const device = { restartInLanguage: jest.fn() };
+  onlineManager.setOnline(false);
+  await renderMore({ adapters: { device } });
+
+  fireEvent.press(screen.getByText('Language'));
+  fireEvent.press(await screen.findByText('العربية'));
+
+  expect(device.restartInLanguage).toHaveBeenCalledWith('ar');
+});
