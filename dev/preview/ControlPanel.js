@@ -80,7 +80,7 @@ function TestLogins() {
             title={email}
             disabled={isSigningIn}
             onClick={() => signIn(email)}
-            style={{ ...styles.button, opacity: isSigningIn ? 0.45 : 1 }}
+            style={{ ...styles.button, ...(isSigningIn && styles.disabled) }}
           >
             {role}
           </button>
@@ -194,6 +194,7 @@ const styles = {
     font: 'inherit',
     cursor: 'pointer',
   },
+  disabled: { opacity: 0.45 },
   select: {
     width: 130,
     padding: 4,

@@ -26,7 +26,9 @@ from tests.support.factories import (
 )
 from tests.support.sandbox import CHALLENGE_CARD
 from tests.support.tasks import run_task
+from wasla.database import is_sqlite
 from wasla.merchants.tasks import delete_remaining_directories
+from wasla.search import find_candidate_row_ids
 from wasla.storage import get_merchant_directory
 from wasla.team.models import Role
 
@@ -79,6 +81,7 @@ def create_full_business(sandbox, inbox, clock, anonymous_client):
         invoices.upload_file(client, draft)
         invoices.post_action(client, draft, "send")
         invoices.create_sent_invoice(client, customer, recurrence="monthly", recurrenceCount=2)
+        client.post("/link-previews", json={"items": invoices.ITEMS})
         link = create_link(staff, tax_pct="5")
         transaction = pay_payable(sandbox, link, payer_email="payer@example.com")
         client.post(f"/transactions/{transaction.id}/notes", json={"body": "Gift wrapped"})
@@ -119,6 +122,17 @@ def test_deletion_leaves_exactly_the_other_merchants_files(app, create_full_busi
     delete_business(create_client(owner), inbox)
 
     assert list_files(app) == expected_files
+
+
+def test_deletion_removes_the_sqlite_search_index_entries(client, owner, inbox):
+    if not is_sqlite():
+        pytest.skip("PostgreSQL's trigram index is part of the table")
+    create_customer(owner, name="Layla Haddad")
+    assert find_candidate_row_ids("customers", ["layla"]) != []
+
+    delete_business(client, inbox)
+
+    assert find_candidate_row_ids("customers", ["layla"]) == []
 
 
 def test_files_left_by_a_disk_error_are_removed_later(client, owner, inbox, monkeypatch):

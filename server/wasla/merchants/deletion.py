@@ -5,22 +5,27 @@ import shutil
 from dataclasses import astuple, dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from psycopg.errors import LockNotAvailable
+from sqlalchemy import ColumnElement, delete, exists, func, select, text
+from sqlalchemy.exc import OperationalError
 
 from wasla.auth.codes import consume_code
 from wasla.auth.models import CodePurpose, OneTimeCode, User
-from wasla.database import MerchantEntity, db
+from wasla.database import MerchantEntity, db, is_sqlite
 from wasla.errors import ConflictError, ForbiddenError
 from wasla.gateway.interface import PayoutStatus, RefundStatus
 from wasla.i18n import _
 from wasla.merchants.models import DirectoryDeletion, Merchant
 from wasla.merchants.settings import lock_merchant_exclusively
-from wasla.payables.models import Payable
 from wasla.payments.models import LIVE_STATES, Transaction
 from wasla.payouts.models import Payout, PayoutEntry
 from wasla.refunds.models import Refund
 from wasla.storage import get_merchant_directory
 from wasla.team.models import Member, MemberStatus, Role
+
+# A request that waits for the merchant's lock may hold a row that the deletion needs. The deletion
+# gives up before PostgreSQL's deadlock detector, which runs after 1 s, can abort that request.
+ROW_LOCK_TIMEOUT_MS = 200
 
 logger = logging.getLogger(__name__)
 
@@ -62,35 +67,16 @@ def count_deletion_blockers(merchant: Merchant) -> DeletionBlockers:
     )
 
 
-def lock_out_payments(merchant: Merchant) -> None:
-    """Wait for payments and refunds that are being inserted, and block later ones.
-
-    They lock their payable and transaction before they reference the merchant, so the same order
-    here avoids a deadlock on PostgreSQL. SQLite has one write lock, which the last call takes.
-    """
-    for model in (Payable, Transaction):
-        # FOR NO KEY UPDATE, the lock that `lock_row` takes.
-        rows = select(model.id).filter_by(merchant_id=merchant.id).with_for_update(key_share=True)
-        db.session.execute(select(func.count()).select_from(rows.subquery()))
-    lock_merchant_exclusively(merchant)
-
-
 def delete_users(emails: list[str]) -> None:
     """Delete the logins of `emails` with their codes; their sessions cascade."""
     db.session.execute(delete(OneTimeCode).where(OneTimeCode.email.in_(emails)))
     db.session.execute(delete(User).where(User.email.in_(emails)))
 
 
-def delete_merchant(owner: Member, code: str) -> None:
-    """Delete the owner's business. A refusal leaves `code` valid."""
-    merchant = owner.merchant
-    consume_code(owner.email, code, CodePurpose.CONFIRMATION)
-    lock_out_payments(merchant)
-    if not count_deletion_blockers(merchant).can_delete:
-        db.session.rollback()
-        message = _("Some payments, refunds or payouts haven't finished. Try again once they have.")
-        raise ConflictError("deletion_blocked", message)
-
+def delete_merchant_rows(merchant: Merchant) -> None:
+    """Delete the locked `merchant` and its members' logins, and commit."""
+    if not is_sqlite():
+        db.session.execute(text(f"SET LOCAL lock_timeout = {ROW_LOCK_TIMEOUT_MS}"))
     active_emails = select(Member.email).filter_by(
         merchant_id=merchant.id, status=MemberStatus.ACTIVE
     )
@@ -99,6 +85,27 @@ def delete_merchant(owner: Member, code: str) -> None:
     db.session.execute(delete(Merchant).filter_by(id=merchant.id))
     db.session.add(DirectoryDeletion(id=merchant.id))
     db.session.commit()
+
+
+def delete_merchant(owner: Member, code: str) -> None:
+    """Delete the owner's business. A refusal leaves `code` valid."""
+    merchant = owner.merchant
+    consume_code(owner.email, code, CodePurpose.CONFIRMATION)
+    # Waits for payments and refunds that are being inserted, and blocks later ones.
+    lock_merchant_exclusively(merchant)
+    if not count_deletion_blockers(merchant).can_delete:
+        db.session.rollback()
+        message = _("Some payments, refunds or payouts haven't finished. Try again once they have.")
+        raise ConflictError("deletion_blocked", message)
+
+    try:
+        delete_merchant_rows(merchant)
+    except OperationalError as error:
+        db.session.rollback()
+        if not isinstance(error.orig, LockNotAvailable):
+            raise
+        message = _("Someone is paying or making a change right now. Try again in a moment.")
+        raise ConflictError("merchant_busy", message) from error
     delete_directory(merchant.id)
 
 
