@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { RowGroup } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { PaymentBreakdown } from '../../../components/PaymentBreakdown';
 import { useDates } from '../../../hooks/useDates';
 import { joinDetails } from '../../../utils/bidi';
@@ -14,6 +12,7 @@ import { AddNoteSheet } from '../../Notes/AddNoteSheet';
 import { SendReceiptButton } from '../../Receipts/SendReceiptButton';
 import { isCardMethod } from '../tracking/paymentStatus';
 import { CheckMark } from './CheckMark';
+import { PayoutCard } from './PayoutCard';
 import { ResultLayout } from './ResultLayout';
 
 export function PaidView({ payment, onFinish }) {
@@ -65,15 +64,7 @@ export function PaidView({ payment, onFinish }) {
         />
       )}
       <PaymentBreakdown transaction={transaction} />
-      <RowGroup>
-        <ListRow
-          icon="bank-outline"
-          title={t('result.payoutOn', {
-            date: dates.formatWeekdayDate(transaction.expectedPayoutDate),
-          })}
-          subtitle={t('result.payoutAccount')}
-        />
-      </RowGroup>
+      <PayoutCard expectedDate={transaction.expectedPayoutDate} />
       <AddNoteSheet
         isOpen={isNoteOpen}
         onClose={() => setIsNoteOpen(false)}
