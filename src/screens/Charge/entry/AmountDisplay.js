@@ -6,7 +6,6 @@ import { AppText } from '../../../components/AppText';
 import { colors } from '../../../constants/colors';
 import { textVariants } from '../../../constants/fonts';
 import { useMoney } from '../../../hooks/useMoney';
-import { isolateLeftToRight, joinDetails } from '../../../utils/bidi';
 import { formatEntry } from './amountEntry';
 import { useFormCurrency, useFormTotals, useFormValue } from './chargeForm';
 
@@ -50,15 +49,13 @@ export function AmountCaption({ form }) {
 
   const describeAddition = (key, amountMinor) =>
     amountMinor > 0 &&
-    t(key, {
-      amount: isolateLeftToRight(
-        `+ ${formatAmount(amountMinor, currency.code)}`,
-      ),
-    });
-  const additions = joinDetails(
+    t(key, { amount: formatAmount(amountMinor, currency.code) });
+  const additions = [
     describeAddition('plusTax', taxMinor),
     describeAddition('plusTip', tipMinor),
-  );
+  ]
+    .filter(Boolean)
+    .join('  ');
   return (
     <AppText
       variant="caption"

@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
-import { spacing } from '../../../constants/layout';
+import { isRtl, spacing } from '../../../constants/layout';
 import { formatPercentage } from '../../../utils/money';
 import { CustomerSheet } from '../../Customers/CustomerSheet';
 import { TaxSheet } from '../../Documents/TaxSheet';
 import { useFormTaxPct, useFormValue } from './chargeForm';
 import { NoteSheet } from './NoteSheet';
 import { TipSheet } from './TipSheet';
+
+// On a narrower screen, the four chips fit on one line only without their icons.
+const MIN_WIDTH_WITH_ICONS = isRtl ? 420 : 390;
 
 /** The note, customer, tax and tip of the sale, each with its sheet. */
 export function OptionChips({ form }) {
@@ -20,9 +23,10 @@ export function OptionChips({ form }) {
   const taxPct = useFormTaxPct(form);
   const [openSheetName, setOpenSheetName] = useState(null);
 
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   const hasTax = Number(taxPct) > 0;
   const getChipProps = (name, icon, isSelected) => ({
-    icon: isSelected ? 'check' : icon,
+    icon: hasIcons && icon && (isSelected ? 'check' : icon),
     isOnDark: true,
     isSelected,
     style: styles.chip,
@@ -55,7 +59,7 @@ export function OptionChips({ form }) {
               ? t('breakdown.tax', { percentage: formatPercentage(taxPct) })
               : t('tax')
           }
-          {...getChipProps('tax', 'percent-outline', hasTax)}
+          {...getChipProps('tax', null, hasTax)}
         />
         <Chip
           title={t('breakdown.tip')}
@@ -82,9 +86,9 @@ const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   chips: {
     flexGrow: 1,
-    paddingHorizontal: spacing.gap,
+    paddingHorizontal: spacing.gutter,
     justifyContent: 'center',
-    gap: 6,
+    gap: 5,
   },
   chip: { maxWidth: 150 },
 });

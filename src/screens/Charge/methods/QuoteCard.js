@@ -24,7 +24,7 @@ function formatFeeRate(percentage) {
 
 function QuoteRows({ quote }) {
   const { t } = useTranslation('charge');
-  const { formatAmount, formatMoney } = useMoney();
+  const { formatAmount, formatMoney, getCurrency } = useMoney();
   const { currency, settlementCurrency } = quote;
   const format = amountMinor => formatAmount(amountMinor, currency);
 
@@ -56,7 +56,10 @@ function QuoteRows({ quote }) {
       />
       {currency !== settlementCurrency && (
         <BreakdownRow
-          label={t('quote.indicative')}
+          label={t('quote.converted', {
+            currency: getCurrency(settlementCurrency).label,
+          })}
+          hint={t('quote.indicative')}
           value={`≈ ${formatMoney(quote.indicativeAmountMinor, settlementCurrency)}`}
         />
       )}
@@ -104,7 +107,7 @@ export function QuoteCard({ draft }) {
 }
 
 const styles = StyleSheet.create({
-  // Three rows are as high as the loaded card, so the methods above do not move under a thumb.
+  // Three rows match the loaded card in the settlement currency, so the methods stay in place.
   skeletonRow: {
     height: 31,
     flexDirection: 'row',

@@ -10,7 +10,6 @@ import { colors } from '../../../constants/colors';
 import { METHOD_ICONS } from '../../../constants/payments';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { describeCard, describeFailure } from '../../../utils/paymentText';
-import { isCardMethod } from '../tracking/paymentStatus';
 import { ResultLayout } from './ResultLayout';
 
 function useExplanation({ charge, refusal }, status) {
@@ -30,7 +29,7 @@ function useExplanation({ charge, refusal }, status) {
   };
 }
 
-function RetryButtons({ method, onSwitchMethod, onChooseMethod }) {
+function RetryButtons({ method, isDeclined, onSwitchMethod, onChooseMethod }) {
   const { t } = useTranslation('charge');
   const isOnline = useIsOnline();
   return (
@@ -38,7 +37,7 @@ function RetryButtons({ method, onSwitchMethod, onChooseMethod }) {
       {!isOnline && <Caption isCentered>{t('offlineReason')}</Caption>}
       <Button
         icon={METHOD_ICONS[method]}
-        title={t(isCardMethod(method) ? 'result.otherCard' : 'actions.retry')}
+        title={t(isDeclined ? 'result.otherCard' : 'actions.retry')}
         disabled={!isOnline}
         onPress={() => onSwitchMethod(method)}
       />
@@ -75,7 +74,13 @@ export function FailedView({ payment, status, onFinish, ...retryProps }) {
       caption={card}
       footer={
         <>
-          {canRetry && <RetryButtons method={method} {...retryProps} />}
+          {canRetry && (
+            <RetryButtons
+              method={method}
+              isDeclined={status === 'failed'}
+              {...retryProps}
+            />
+          )}
           <Button
             variant={canRetry ? 'text' : 'primary'}
             title={t('result.backToKeypad')}

@@ -56,7 +56,8 @@ function useServerDataRefresh(tracker) {
         const hasChanged =
           payment.knownStatus !== previous?.knownStatus ||
           getNetMinor(payment) !== getNetMinor(previous);
-        if (payment.charge && hasChanged) {
+        // A refusal can mean that the account has changed, such as a paused processor.
+        if ((payment.charge || payment.refusal) && hasChanged) {
           invalidateServerData(queryClient);
         }
       }),
