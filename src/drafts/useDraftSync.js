@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../api/account';
+import { invalidateServerData } from '../api/queryCache';
 import { showToast } from '../components/Toast';
 import { syncDrafts } from './draftSync';
 import { useDrafts } from './useDrafts';
@@ -26,9 +27,7 @@ export function useDraftSync() {
       showToast(t('drafts.synced', { count: counts.synced }));
     }
     if (counts.synced + counts.refused > 0) {
-      queryClient.invalidateQueries({
-        predicate: query => !query.meta?.isStatic,
-      });
+      invalidateServerData(queryClient);
     }
     return counts;
   }

@@ -6,6 +6,7 @@ import { useTransactions } from '../../api/transactions';
 import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
 import { SettingRow } from '../../components/SettingRow';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TransactionRow } from '../../components/TransactionRow';
@@ -51,20 +52,23 @@ export function LinkPayments({ link, refetchInterval }) {
     refetch();
   }, [link.paymentCount, refetch]);
   const isMissingPayments = !query.data && link.paymentCount > 0;
+  const isAwaitingPayment = link.state === 'active' && link.paymentCount === 0;
 
+  if (!isAwaitingPayment && !isMissingPayments && !query.data?.length) {
+    return null;
+  }
   if (isMissingPayments && query.isLoading) {
     return <SkeletonRows rowCount={2} />;
   }
   return (
     <RowGroup>
-      {link.paymentCount > 0 ? (
-        <TotalsRow link={link} />
-      ) : (
-        <SettingRow
-          icon="cash-multiple"
-          title={t(
-            link.state === 'active' ? 'detail.noPayments' : 'detail.neverPaid',
-          )}
+      {link.paymentCount > 0 && <TotalsRow link={link} />}
+      {isAwaitingPayment && (
+        <ListRow
+          icon="cash-clock"
+          title={t('detail.noPayments')}
+          subtitle={t('detail.noPaymentsHint')}
+          subtitleLineCount={2}
         />
       )}
       {isMissingPayments && (

@@ -7,6 +7,7 @@ import { useDates } from '../../hooks/useDates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoney } from '../../hooks/useMoney';
 import { calculateTotals } from '../../utils/totals';
+import { InvoiceStatePill } from '../Invoices/InvoiceStatePill';
 import { describeInvoice, isTemplate } from '../Invoices/invoiceText';
 import { describeLink, getPayableName } from './linkText';
 import { SwipeRow } from './SwipeRow';
@@ -66,7 +67,13 @@ export function PayableRow({ payable, payableActions, openRowRef }) {
       title={getPayableName(payable)}
       subtitle={(isInvoice ? describeInvoice : describeLink)(payable, dates)}
       value={formatMoney(payable.amountMinor, payable.currency)}
-      trailing={<PayableStatePill state={state} />}
+      trailing={
+        isInvoice ? (
+          <InvoiceStatePill invoice={payable} />
+        ) : (
+          <PayableStatePill state={state} />
+        )
+      }
       onPress={() =>
         navigation.navigate(isInvoice ? 'InvoiceDetail' : 'LinkDetail', { id })
       }

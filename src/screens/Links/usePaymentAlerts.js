@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRecentPayments } from '../../api/payables';
+import { invalidateServerData } from '../../api/queryCache';
 import { showToast } from '../../components/Toast';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useMoney } from '../../hooks/useMoney';
@@ -30,9 +31,12 @@ export function usePaymentAlerts() {
 
   useEffect(
     () =>
-      alerts.subscribeToPresses(({ transactionId }) =>
-        navigation.navigate('TransactionDetail', { id: transactionId }),
-      ),
+      alerts.subscribeToPresses(({ transactionId }) => {
+        // Every subscriber also receives the presses of other features' alerts.
+        if (transactionId) {
+          navigation.navigate('TransactionDetail', { id: transactionId });
+        }
+      }),
     [alerts, navigation],
   );
 
@@ -59,9 +63,7 @@ export function usePaymentAlerts() {
       }).catch(console.error);
     }
     if (newPayments.length > 0) {
-      queryClient.invalidateQueries({
-        predicate: query => !query.meta?.isStatic,
-      });
+      invalidateServerData(queryClient);
     }
   }, [payments, alerts, formatMoney, queryClient, t]);
 }

@@ -170,4 +170,14 @@ describe('payment alerts', () => {
 
     expect(navigate).toHaveBeenCalledWith('TransactionDetail', { id: 'first' });
   });
+
+  test("pressing another feature's alert opens nothing", async () => {
+    const { alerts, navigation } = await startAlerts([]);
+    const navigate = jest.spyOn(navigation, 'navigate').mockReturnValue();
+    const [handlePress] = alerts.subscribeToPresses.mock.lastCall;
+
+    handlePress({ chargeDraftId: 'draft-1' });
+
+    expect(navigate).not.toHaveBeenCalled();
+  });
 });
