@@ -32,7 +32,7 @@ def test_arabic_page_is_right_to_left(browser):
 def test_arabic_summary_names_the_tax_in_arabic(anonymous_client, owner):
     page = anonymous_client.get(f"{create_link(owner, tax_pct='5').url}?lang=ar").text
 
-    assert "<dt>الضريبة" in page
+    assert "<dt>ضريبة القيمة المضافة" in page
 
 
 def test_light_brand_color_gets_black_text(browser, owner):

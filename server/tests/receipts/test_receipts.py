@@ -79,7 +79,7 @@ def test_receipt_states_items_tax_total_and_card(client, inbox, transaction):
 
     assert {
         "Peony stems: 100.00",
-        "Tax 5%: 5.00",
+        "VAT 5%: 5.00",
         "Total: AED 105.00",
         "Paid with: Visa •••• 4242",
     } <= set(lines)

@@ -44,7 +44,7 @@ def build_summary_rows(payable: Payable, totals: Payable | Transaction) -> list[
         discount_label = append_percentage(discount_label, payable.discount_value)
     adjustments = [
         (discount_label, -totals.discount_minor),
-        (append_percentage(_("Tax"), payable.tax_pct), totals.tax_minor),
+        (append_percentage(_("VAT"), payable.tax_pct), totals.tax_minor),
         (_("Tip"), totals.tip_minor),
     ]
     adjustment_rows = [

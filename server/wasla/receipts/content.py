@@ -3,13 +3,19 @@
 from sqlalchemy import select
 
 from wasla.checkout.summary import SummaryRow, isolate_text
-from wasla.checkout.wording import describe_card
+from wasla.checkout.wording import describe_card, describe_payable
 from wasla.database import db
 from wasla.formatting import format_date, format_date_time, format_money
 from wasla.gateway.interface import RefundStatus
 from wasla.i18n import _
 from wasla.payments.models import Transaction
 from wasla.refunds.models import Refund
+
+
+def build_receipt_heading(transaction: Transaction) -> str:
+    if not transaction.title:
+        return _("Receipt")
+    return " · ".join([_("Receipt"), isolate_text(describe_payable(transaction.source))])
 
 
 def build_payment_rows(transaction: Transaction) -> list[SummaryRow]:

@@ -9,7 +9,7 @@ from wasla.mail.content import EmailButton, EmailContent, EmailRow
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import register_composer
 from wasla.payments.models import Transaction
-from wasla.receipts.content import build_payment_rows, build_refund_rows
+from wasla.receipts.content import build_payment_rows, build_receipt_heading, build_refund_rows
 from wasla.receipts.service import RECEIPT_EMAIL
 from wasla.receipts.urls import build_receipt_url
 from wasla.tax_documents.presentation import build_email_rows
@@ -38,7 +38,7 @@ def compose_receipt(email: OutboxEmail) -> EmailContent:
     return EmailContent(
         merchant=merchant,
         subject=_("Your receipt from %(merchant)s", merchant=merchant.name),
-        heading=" · ".join([_("Receipt"), isolate_text(describe_payable(payable))]),
+        heading=build_receipt_heading(transaction),
         highlight=format_money(transaction.amount_minor, transaction.currency),
         paragraphs=[thanks, payable.note] if payable.note else [thanks],
         rows=convert_to_email_rows(rows) + (build_email_rows(document) if document else []),

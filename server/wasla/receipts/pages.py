@@ -4,8 +4,7 @@ from flask import Blueprint, Response
 
 from wasla.checkout.rendering import render_public_page
 from wasla.checkout.summary import build_summary_rows
-from wasla.checkout.wording import describe_payable
-from wasla.receipts.content import build_payment_rows, build_refund_rows
+from wasla.receipts.content import build_payment_rows, build_receipt_heading, build_refund_rows
 from wasla.receipts.urls import find_transaction_by_receipt_token
 from wasla.tax_documents.queries import find_payment_document
 
@@ -21,7 +20,7 @@ def show_receipt(token: str) -> Response:
         "receipts/templates/receipt.html",
         merchant=transaction.merchant,
         transaction=transaction,
-        title=describe_payable(transaction.source),
+        heading=build_receipt_heading(transaction),
         summary_rows=build_summary_rows(transaction.source, transaction),
         refund_rows=build_refund_rows(transaction),
         payment_rows=build_payment_rows(transaction),

@@ -194,8 +194,7 @@ img.logo {
   color: #0b6b45;
 }
 
-/* The partials of the invoices and tax_documents packages. */
-.invoice-details,
+/* For tax_documents/templates/details.html. */
 .tax-document {
   display: grid;
   gap: 10px;
@@ -209,16 +208,16 @@ img.logo {
   display: grid;
   gap: 10px;
 }
-:is(.invoice-details, .tax-document dl) > div {
+.tax-document dl > div {
   display: flex;
   justify-content: space-between;
   gap: 16px;
 }
-:is(.invoice-details, .tax-document) dt {
+.tax-document dt {
   flex: none;
   color: var(--secondary);
 }
-:is(.invoice-details, .tax-document) dd {
+.tax-document dd {
   text-align: end;
 }
 .tax-document h2 {

@@ -151,9 +151,10 @@ async function visitFormVariants({
   await visit('checking');
 }
 
-async function visitClosedStates({ page, language, owner, visit }) {
-  const expiresAt = new Date(Date.now() + 2000);
-  const expiredLink = await createLink(owner, { expiresAt });
+async function visitClosedStates(
+  { page, language, owner, visit },
+  expiringLink,
+) {
   const voidLink = await createLink(owner);
   const openLink = await createLink(owner);
   await owner.post(`/links/${voidLink.id}/void`);
@@ -167,8 +168,10 @@ async function visitClosedStates({ page, language, owner, visit }) {
     await page.goto(localizeUrl(url, language));
     await visit(state);
   }
-  await expect.poll(() => Date.now()).toBeGreaterThan(expiresAt.getTime());
-  await page.goto(localizeUrl(expiredLink.url, language));
+  await expect
+    .poll(() => Date.now())
+    .toBeGreaterThan(Date.parse(expiringLink.expiresAt));
+  await page.goto(localizeUrl(expiringLink.url, language));
   await visit('expired');
 }
 
@@ -180,9 +183,12 @@ async function visitPageStates(page, language, visit) {
     visit,
     ...(await createSampleBusiness(language)),
   };
+  const expiringLink = await createLink(context.owner, {
+    expiresAt: new Date(Date.now() + 8000),
+  });
   await visitPaymentStates(context);
   await visitFormVariants(context);
-  await visitClosedStates(context);
+  await visitClosedStates(context, expiringLink);
 }
 
 module.exports = { createSampleBusiness, localizeUrl, visitPageStates };

@@ -9,7 +9,7 @@
 {% endif %}
 {% endblock %}
 {% block hero %}
-<h1 class="title">{{ _("Receipt") }} · <bdi>{{ title }}</bdi></h1>
+<h1 class="title">{{ heading }}</h1>
 <p class="receipt-total">
   {{ render_amount(transaction.amount_minor, transaction.currency) }}
   {% if transaction.state == "refunded" %}
