@@ -11,6 +11,12 @@ export const POLL_INTERVAL_MS = 3000;
 
 export const transactionKeys = {
   list: params => ['transactions', 'list', params],
+  // Without the dates, so that the cached list is still found offline on a later day.
+  recent: params => [
+    'transactions',
+    'recent',
+    { ...params, from: null, to: null },
+  ],
   detail: id => ['transactions', 'detail', id],
 };
 

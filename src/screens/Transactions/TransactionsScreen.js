@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTotals } from '../../api/reports';
-import { useTransactions } from '../../api/transactions';
+import { transactionKeys, useTransactions } from '../../api/transactions';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
@@ -65,7 +65,10 @@ export function TransactionsScreen() {
   const searchText = useDebouncedValue(typedText.trim());
   const range = getEffectiveRange(filters, searchText);
   const params = buildParams(filters, searchText, dates);
-  const transactions = useTransactions(params);
+  const transactions = useTransactions(
+    params,
+    filters.range ? {} : { queryKey: transactionKeys.recent(params) },
+  );
   const totals = useTotals(params);
   useRefetchOnFocus(totals.refetch);
 

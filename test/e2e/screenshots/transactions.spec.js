@@ -228,3 +228,60 @@ test('detail, receipts and refunds', async ({
   await page.waitForTimeout(2500);
   await capture('transaction-offline');
 });
+
+/** Rewrites responses, for outcomes that need a race or a failing mail server. */
+function changeResponse(page, url, change) {
+  return page.route(url, async route =>
+    route.fulfill({ json: change(await (await route.fetch()).json()) }),
+  );
+}
+
+test('rare outcomes', async ({ page, owner, openApp, capture, t }) => {
+  const { transaction } = await createKeyedCharge(owner);
+  const path = `/transactions/${transaction.id}`;
+  await owner.post(`${path}/refunds`, {
+    amountMinor: 2500,
+    reason: 'returned',
+  });
+  await owner.post(`${path}/receipts`, { toEmail: 'layla@example.com' });
+  const changeItems = fields => list => ({
+    ...list,
+    items: list.items.map(item => ({ ...item, ...fields })),
+  });
+  await changeResponse(
+    page,
+    `**${path}/refunds*`,
+    changeItems({ state: 'pending' }),
+  );
+  await changeResponse(
+    page,
+    `**${path}/receipts`,
+    changeItems({ status: 'failed' }),
+  );
+  await openApp(owner);
+  await openTab(page, t('tabs.Transactions'));
+
+  for (const [name, fields] of Object.entries({
+    duplicate: { isDuplicate: true },
+    late: { isLate: true, netMinor: null },
+  })) {
+    await changeResponse(page, `**${path}`, detail => ({
+      ...detail,
+      state: 'succeeded',
+      refundedMinor: 0,
+      ...fields,
+    }));
+    await getButton(page, /100\.00/).click();
+    await getVisibleText(
+      page,
+      t(`transactions:banners.${name}.title`),
+    ).waitFor();
+    await capture(`transaction-${name}`);
+    await goBack(page, t);
+  }
+  await getButton(page, /100\.00/).click();
+  await getVisibleText(page, t('receipts:failedHint')).waitFor();
+  await scrollBy(page, 2000);
+  await capture('receipt-failed');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
