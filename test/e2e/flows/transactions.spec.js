@@ -36,13 +36,13 @@ test('a filter changes the list, its totals and its export', async ({
   await createKeyedCharge(owner, { cardNumber: CARDS.declined });
   await openApp(owner);
   await openTab(page, 'Transactions');
-  await expect(getVisibleText(page, '1,566.93')).toBeVisible();
+  await expect(getVisibleText(page, '1,566.93', { exact: true })).toBeVisible();
 
   await getButton(page, 'Filters').click();
   await getButton(page.getByRole('dialog'), 'Scanned card').click();
   await getButton(page, 'Show results').click();
 
-  await expect(getVisibleText(page, '97.93')).toBeVisible();
+  await expect(getVisibleText(page, '97.93', { exact: true })).toBeVisible();
   await expect(getButton(page, /SAR 100\.00/)).toBeVisible();
   await expect(getButton(page, /USD 400\.00/)).toBeHidden();
 
