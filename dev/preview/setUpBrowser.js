@@ -11,3 +11,9 @@ document.documentElement.lang = language;
 document.documentElement.dir = direction;
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 BackHandler.addEventListener = () => ({ remove() {} });
+
+// The browser would scroll a bottom sheet's container to a field that is focused while it opens.
+const { focus } = HTMLElement.prototype;
+HTMLElement.prototype.focus = function focusWithoutScrolling(options) {
+  focus.call(this, { preventScroll: true, ...options });
+};
