@@ -10,13 +10,26 @@ import sqlite3
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from functools import cache
 from pathlib import Path
 from typing import Any
 from uuid import UUID, uuid4
 
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import BigInteger, Enum, ForeignKey, Index, MetaData, Text, event, text, update
+from sqlalchemy import (
+    BigInteger,
+    Enum,
+    Executable,
+    ForeignKey,
+    Index,
+    MetaData,
+    Text,
+    bindparam,
+    event,
+    text,
+    update,
+)
 from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -101,16 +114,21 @@ def configure_sqlite_connection(connection: sqlite3.Connection, _record: Any) ->
     connection.execute("PRAGMA foreign_keys = ON")
 
 
-def lock_row(row: Entity) -> None:
-    """Hold the write lock on `row` until the transaction ends, and reload its columns."""
-    model = type(row)
-    db.session.scalars(
+@cache
+def build_lock_statement(model: type[Entity]) -> Executable:
+    """Cached per model, because building a statement takes longer than running it."""
+    return (
         update(model)
-        .where(model.id == row.id)
+        .where(model.id == bindparam("row_id"))
         .values(created_at=model.created_at)
-        .returning(model),
-        execution_options={"populate_existing": True, "synchronize_session": False},
-    ).one()
+        .returning(model)
+        .execution_options(populate_existing=True, synchronize_session=False)
+    )
+
+
+def lock_row(row: Entity) -> None:
+    """Hold the write lock on `row` until the transaction ends, and reload it."""
+    db.session.scalars(build_lock_statement(type(row)), {"row_id": row.id}).one()
 
 
 def build_insert(model: type[Base]) -> postgresql.Insert | sqlite.Insert:

@@ -3,11 +3,12 @@
 import hashlib
 import json
 from dataclasses import dataclass
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
 from flask import request
-from sqlalchemy import Index, select
+from sqlalchemy import Executable, Index, bindparam, select
 from sqlalchemy.orm import Mapped
 
 from wasla.database import MerchantEntity, build_partial_index, db
@@ -63,16 +64,19 @@ def read_idempotent_request(body: dict[str, Any]) -> IdempotentRequest:
     return IdempotentRequest(key, hashlib.sha256(canonical_request.encode()).hexdigest())
 
 
+@cache
+def build_replay_query(model: type[IdempotentEntity]) -> Executable:
+    return select(model).where(
+        model.merchant_id == bindparam("merchant_id"), model.idempotency_key == bindparam("key")
+    )
+
+
 def find_replayed_row(
     model: type[IdempotentEntityT], merchant_id: UUID, idempotent_request: IdempotentRequest
 ) -> IdempotentEntityT | None:
     """Return the row that an earlier request with the same key created, if any."""
-    row = db.session.scalar(
-        select(model).where(
-            model.merchant_id == merchant_id,
-            model.idempotency_key == idempotent_request.idempotency_key,
-        )
-    )
+    parameters = {"merchant_id": merchant_id, "key": idempotent_request.idempotency_key}
+    row: IdempotentEntityT | None = db.session.scalar(build_replay_query(model), parameters)
     if row is not None and row.request_hash != idempotent_request.request_hash:
         message = _("This Idempotency-Key was already used for a different request.")
         raise UnprocessableError("idempotency_key_reused", message)

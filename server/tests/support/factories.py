@@ -13,7 +13,7 @@ from wasla.database import db
 from wasla.idempotency import IdempotentRequest
 from wasla.merchants import onboarding
 from wasla.merchants.models import Country, Store
-from wasla.merchants.queries import resolve_store
+from wasla.merchants.queries import resolve_store_id
 from wasla.money.totals import DiscountType
 from wasla.payables.models import PayableState, PaymentLink
 from wasla.payables.pricing import set_pricing
@@ -100,7 +100,7 @@ def create_customer(member, name="Layla Haddad", email="layla@example.com", **co
 
 def create_link(member, *, amount_minor=10000, currency="AED", tax_pct="0", **columns):
     title = columns.setdefault("title", "Peony bouquet")
-    columns.setdefault("store_id", resolve_store(member, None).id)
+    columns.setdefault("store_id", resolve_store_id(member, None))
     columns.setdefault("state", PayableState.ACTIVE)
     link = PaymentLink(
         merchant_id=member.merchant_id,

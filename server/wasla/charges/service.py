@@ -15,7 +15,7 @@ from wasla.errors import ConflictError, NotFoundError
 from wasla.i18n import _
 from wasla.idempotency import IdempotentRequest, find_replayed_row
 from wasla.merchants.onboarding import require_payments_enabled
-from wasla.merchants.queries import resolve_store
+from wasla.merchants.queries import resolve_store_id
 from wasla.money.totals import calculate_totals
 from wasla.notes.service import add_note
 from wasla.payables.models import Charge, PayableState, PayableType
@@ -54,10 +54,10 @@ def build_charge(member: Member, body: dict[str, Any], request: IdempotentReques
         **asdict(request),
         type=PayableType.CHARGE,
         merchant_id=member.merchant_id,
-        merchant=member.merchant,
-        store_id=resolve_store(member, body["store_id"]).id,
+        store_id=resolve_store_id(member, body["store_id"]),
         created_by=member.id,
         customer=customer,
+        merchant=member.merchant,
         state=PayableState.ACTIVE,
         title="",
         single_use=True,

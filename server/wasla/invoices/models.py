@@ -60,7 +60,7 @@ class Reminder(MerchantEntity):
         ForeignKey("outbox_emails.id", ondelete="CASCADE")
     )
 
-    invoice: Mapped["Invoice"] = relationship(back_populates="reminders")
+    invoice: Mapped["Invoice"] = relationship(viewonly=True)
     email: Mapped[OutboxEmail | None] = relationship(lazy="selectin")
 
     @property
@@ -108,14 +108,12 @@ class Invoice(Payable):
 
     # Loaded eagerly, because a child's list row names the recurrence of its template.
     parent: Mapped["Invoice | None"] = relationship(
-        remote_side=Payable.id, lazy="selectin", join_depth=1
+        remote_side=Payable.id, lazy="selectin", join_depth=1, viewonly=True
     )
     attachments: Mapped[list[Attachment]] = relationship(
         order_by=Attachment.position, cascade="all, delete-orphan", passive_deletes=True
     )
-    reminders: Mapped[list[Reminder]] = relationship(
-        back_populates="invoice", order_by=Reminder.send_at, passive_deletes=True
-    )
+    reminders: Mapped[list[Reminder]] = relationship(order_by=Reminder.send_at, viewonly=True)
 
     @property
     def is_template(self) -> bool:

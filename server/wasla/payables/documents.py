@@ -11,7 +11,7 @@ from sqlalchemy.exc import IntegrityError
 from wasla.database import db
 from wasla.errors import ConflictError
 from wasla.i18n import _
-from wasla.merchants.queries import resolve_store
+from wasla.merchants.queries import resolve_store_id
 from wasla.payables.models import Payable
 from wasla.payables.pricing import set_pricing
 from wasla.payables.queries import PayableT, select_payables
@@ -40,7 +40,7 @@ def set_document_fields(document: Payable, member: Member, body: dict[str, Any])
     Without a `store_id`, an existing document keeps its store and a new one gets the member's
     first store. `search_text` is replaced, so append to it afterwards.
     """
-    document.store = resolve_store(member, body["store_id"] or document.store_id)
+    document.store_id = resolve_store_id(member, body["store_id"] or document.store_id)
     currency = body["currency"] or member.merchant.settlement_currency
     set_pricing(document, {**body, "currency": currency})
     item_names = [item["name"] for item in body["items"]]

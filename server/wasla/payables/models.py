@@ -106,9 +106,10 @@ class Payable(IdempotentEntity, Searchable):
     opened_at: Mapped[datetime | None]
     paid_at: Mapped[datetime | None]
 
-    merchant: Mapped[Merchant] = relationship()
-    store: Mapped[Store] = relationship()
-    creator: Mapped[Member] = relationship()
+    # A view-only relationship is set through its id column, and costs a flush no time.
+    merchant: Mapped[Merchant] = relationship(viewonly=True)
+    store: Mapped[Store] = relationship(viewonly=True)
+    creator: Mapped[Member] = relationship(viewonly=True)
     customer: Mapped[Customer | None] = relationship()
     items: Mapped[list[LineItem]] = relationship(
         order_by=LineItem.position, cascade="all, delete-orphan", passive_deletes=True

@@ -3,9 +3,9 @@
 import logging
 from dataclasses import asdict, dataclass
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
 
 from wasla.clock import get_utc_now
@@ -34,6 +34,9 @@ from wasla.search import build_search_text
 # A request that has not recorded an answer by then was terminated, so a retry may take over.
 SUBMISSION_DURATION = timedelta(seconds=GATEWAY_TIMEOUT_SECONDS + 2)
 TAP_TO_PAY_CURRENCY = "USD"
+SELECT_SETTLEMENT_CURRENCY = select(Merchant.settlement_currency).where(
+    Merchant.id == bindparam("merchant_id")
+)
 
 logger = logging.getLogger(__name__)
 
@@ -62,8 +65,8 @@ def pay(payable: Payable, details: AttemptDetails, request: IdempotentRequest) -
         return resume_attempt(transaction)
 
     require_open_payable(payable, details)
-    transaction = add_attempt(payable, details, request)
     try:
+        transaction = add_attempt(payable, details, request)
         db.session.commit()
     except IntegrityError as error:  # The same key, on another payable, at the same instant.
         db.session.rollback()
@@ -88,19 +91,10 @@ def build_in_progress_error() -> ConflictError:
     return ConflictError("request_in_progress", _("This payment is still being processed."))
 
 
-def lock_settlement_currency(merchant_id: UUID) -> str:
-    """Wait for a concurrent change of the settlement currency, and block a later one."""
-    return db.session.scalars(
-        select(Merchant.settlement_currency)
-        .where(Merchant.id == merchant_id)
-        .with_for_update(read=True, key_share=True)
-    ).one()
-
-
 def add_attempt(
     payable: Payable, details: AttemptDetails, request: IdempotentRequest
 ) -> Transaction:
-    """Add a pending transaction to the session. `payable` is new, or locked and open."""
+    """Insert a pending transaction. `payable` is new, or locked and open."""
     if details.method is PaymentMethod.TAP and payable.currency != TAP_TO_PAY_CURRENCY:
         raise FieldError("currency", _("Tap to Pay works in USD only."), "tap_requires_usd")
     amount_minor = payable.amount_minor + details.tip_minor
@@ -131,7 +125,7 @@ def add_attempt(
         fixed_fee_minor=fees.fixed_fee_minor,
         fixed_fee_rate=fees.fixed_fee_rate,
         fx_fee_minor=fees.fx_fee_minor,
-        settlement_currency=lock_settlement_currency(payable.merchant_id),
+        settlement_currency=payable.merchant.settlement_currency,
         payer_name=payer_name,
         payer_email=payer_email,
         payer_language=get_language(),
@@ -142,6 +136,13 @@ def add_attempt(
         search_text=build_search_text(payable.search_text, payer_name, payer_email),
     )
     db.session.add(transaction)
+    db.session.flush()
+    # The insert has waited for any change of the settlement currency, and blocks a later one.
+    transaction.settlement_currency = (
+        db.session.connection()
+        .execute(SELECT_SETTLEMENT_CURRENCY, {"merchant_id": payable.merchant_id})
+        .scalar_one()
+    )
     return transaction
 
 

@@ -131,9 +131,10 @@ class Transaction(IdempotentEntity, Searchable):
     # When the reconciler next asks the processor; None when nothing remains to learn.
     reconcile_at: Mapped[datetime | None]
 
-    merchant: Mapped[Merchant] = relationship()
-    store: Mapped[Store] = relationship()
-    member: Mapped[Member] = relationship()
+    # A view-only relationship is set through its id column, and costs a flush no time.
+    merchant: Mapped[Merchant] = relationship(viewonly=True)
+    store: Mapped[Store] = relationship(viewonly=True)
+    member: Mapped[Member] = relationship(viewonly=True)
     customer: Mapped[Customer | None] = relationship()
     source: Mapped[Payable] = relationship()
 
