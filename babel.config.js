@@ -2,7 +2,6 @@ const path = require('node:path');
 
 const RELEASE_ENTRY = path.join(__dirname, 'index.js');
 
-/** A Babel plugin that stops Gradle, Xcode and `npm run bundle` from bundling a bad address. */
 function requireHttpsApiUrl() {
   const apiUrl = process.env.WASLA_API_URL;
   if (!/^https:\/\/[^\s/]\S*$/.test(apiUrl)) {
@@ -10,8 +9,13 @@ function requireHttpsApiUrl() {
       `A release build needs WASLA_API_URL to be an https address, but it is ${JSON.stringify(apiUrl)}`,
     );
   }
-  return { visitor: {} };
 }
+
+/**
+ * Stops Gradle, Xcode and `npm run bundle` from bundling a bad address. The check is a visitor
+ * because ESLint loads plugins too, but only parses.
+ */
+const apiUrlCheckPlugin = () => ({ visitor: { Program: requireHttpsApiUrl } });
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
@@ -22,7 +26,7 @@ module.exports = {
   overrides: [
     {
       test: filename => filename === RELEASE_ENTRY,
-      plugins: [requireHttpsApiUrl],
+      plugins: [apiUrlCheckPlugin],
     },
   ],
 };
