@@ -39,6 +39,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'test/e2e/flows' },
+    { name: 'benchmarks', testDir: 'test/e2e/benchmarks', workers: 1 },
     defineScreenshotProject('en'),
     defineScreenshotProject('ar'),
   ],
