@@ -2,6 +2,7 @@
 
 import re
 import secrets
+from datetime import timedelta
 
 import msgspec
 
@@ -11,6 +12,7 @@ from wasla.clock import get_utc_now
 from wasla.gateway.interface import GatewayRejectedError
 from wasla.text import normalize_digits, passes_luhn_check
 
+TOKEN_LIFETIME = timedelta(minutes=15)
 OUTCOMES = {
     "4000000000003220": "requires_auth",
     "4000000000000002": "card_declined",
@@ -56,6 +58,7 @@ def create_token(card: CardDetails) -> TokenRecord:
         brand=brands[0],
         last4=number[-4:],
         wallet=card.wallet,
+        expires_at=get_utc_now() + TOKEN_LIFETIME,
         outcome=OUTCOMES.get(number, "succeeded"),
     )
     with open_store() as store:

@@ -64,7 +64,7 @@ def create_payment(request: PaymentRequest) -> Payment:
         if account.status is not AccountStatus.ENABLED:
             raise GatewayRejectedError("account_not_enabled")
         token = store.find_record(TokenRecord, request.payment_token)
-        if token is None or token.is_used:
+        if token is None or token.is_used or token.expires_at <= get_utc_now():
             raise GatewayRejectedError("invalid_token")
 
         token.is_used = True

@@ -29,6 +29,7 @@ class TokenRecord(Record):
     wallet: str | None
     # "succeeded", "requires_auth" or a failure code.
     outcome: str
+    expires_at: datetime
     is_used: bool = False
 
 

@@ -1,7 +1,7 @@
 """What every PaymentGateway must do. To test another one, add it to the `gateway` fixture."""
 
 from dataclasses import replace
-from datetime import date
+from datetime import date, timedelta
 from uuid import uuid4
 
 import pytest
@@ -97,6 +97,14 @@ def test_token_pays_once(gateway, build_request):
 
     with pytest.raises(GatewayRejectedError, match="invalid_token"):
         gateway.create_payment(replace(request, reference=uuid4()))
+
+
+def test_token_expires_after_15_minutes(clock, gateway, build_request):
+    request = build_request()
+    clock.shift(timedelta(minutes=15))
+
+    with pytest.raises(GatewayRejectedError, match="invalid_token"):
+        gateway.create_payment(request)
 
 
 def test_decline_is_a_failed_payment(gateway, build_request):
