@@ -218,7 +218,7 @@ class DocumentPdf(FPDF):
         self.set_y(top + height + 6)
 
 
-def render_pdf(document: TaxDocument) -> bytes:
+def draw_document(document: TaxDocument) -> bytes:
     pdf = DocumentPdf(document)
     pdf.add_page()
     pdf.draw_banner()
