@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { apiClient } from '../../../src/api/client';
 import { deleteUserDrafts, saveDraft } from '../../../src/drafts/draftStorage';
@@ -8,6 +8,8 @@ import {
   OWNER_ACCOUNT,
   renderWithProviders,
 } from '../../support/renderWithProviders';
+
+jest.useFakeTimers();
 
 const RESTRICTED_ROWS = [
   'Payouts',
@@ -26,11 +28,11 @@ async function renderMore({
   const account = { ...OWNER_ACCOUNT, merchant, permissions };
   jest.spyOn(apiClient, 'get').mockResolvedValue(account);
   renderWithProviders(MoreScreen, { account, adapters });
-  await screen.findByText('Sign out');
+  // Lets the queries for the account and the stored drafts resolve.
+  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
-afterEach(async () => {
-  screen.unmount();
+beforeEach(async () => {
   onlineManager.setOnline(true);
   await deleteUserDrafts(OWNER_ACCOUNT.userId);
 });
@@ -59,10 +61,9 @@ test('signing out warns about an unsynced draft', async () => {
   await saveDraft(OWNER_ACCOUNT.userId, { id: 'draft-1', type: 'link' });
   await renderMore();
 
-  await waitFor(() => {
-    fireEvent.press(screen.getAllByText('Sign out')[0]);
-    expect(screen.getByText(/1 draft on this phone hasn't/)).toBeOnTheScreen();
-  });
+  fireEvent.press(screen.getByText('Sign out'));
+
+  expect(screen.getByText(/1 draft on this phone hasn't/)).toBeOnTheScreen();
 });
 
 test('the language can be changed offline', async () => {
