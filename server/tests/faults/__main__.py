@@ -12,6 +12,8 @@ import time
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 
+import jwt
+
 from tests.faults.audit import audit_records
 from tests.faults.injector import FaultInjector
 from tests.faults.workload import plan_sales, run_sale
@@ -21,6 +23,14 @@ CLIENT_COUNT = 16
 # Covers the slowest recovery: an unsent payment is cancelled, and a claimed email released, after
 # 2 minutes.
 RECOVERY_TIMEOUT_SECONDS = 360
+
+
+def build_lasting_authorization(stack, client):
+    """Return an Authorization header for the user of `client` that outlasts the run."""
+    claims = {"sub": client.get("/me").json()["userId"], "exp": time.time() + 86400}
+    return "Bearer " + jwt.encode(
+        claims, jwt.Key.load(stack.environment["SECRET_KEY"], "HS256"), "HS256"
+    )
 
 
 def wait_for_recovery(stack, sales):
@@ -42,7 +52,7 @@ def run_on_database(name, server_url, arguments):
         ProductionStack(directory, database_url, api_count=2) as stack,
     ):
         stack.start()
-        authorization = stack.create_owner().headers["Authorization"]
+        authorization = build_lasting_authorization(stack, stack.create_owner())
         with (
             FaultInjector(stack, arguments.seed) as injector,
             ThreadPoolExecutor(CLIENT_COUNT) as pool,
