@@ -242,6 +242,7 @@ test('invoice page and email', async ({ page, capture, language }) => {
   await page.goto(`${draft.url}?lang=${language}`);
   await capture('invoice-page', page, fullPage);
   await page.goto(`${longInvoice.url}?lang=${language}`);
+  await page.locator('summary').click();
   await capture('invoice-page-60-lines', page, fullPage);
   await page.goto('about:blank');
   await page.setContent((await waitForEmail(customer.email, /INV-0001/)).html);
