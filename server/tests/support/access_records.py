@@ -11,7 +11,7 @@ from tests.support import factories
 from wasla.clock import get_utc_now
 from wasla.database import db
 from wasla.gateway.interface import PayoutStatus
-from wasla.merchants.queries import resolve_store
+from wasla.merchants.queries import select_stores
 from wasla.payouts.models import Payout
 from wasla.tax_documents.models import TaxDocument
 from wasla.team.models import MemberStatus, Role
@@ -27,7 +27,7 @@ class Business:
         self.sandbox = sandbox
         self.owner = owner
         self.merchant = owner.merchant
-        self.store = resolve_store(owner, None)
+        self.store = db.session.scalar(select_stores(owner))
         self.other_store = factories.create_store(self.merchant)
         self.author = self.create_staff()
         # The tax number makes payments issue tax documents.
