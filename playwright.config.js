@@ -14,12 +14,30 @@ const stackOptions = {
   timeout: 600000,
 };
 
+const DEFAULT_VIEWPORT = '390x844';
+
+function parseViewport(text) {
+  const match = /^([1-9]\d*)x([1-9]\d*)$/.exec(text);
+  if (!match) {
+    throw new Error(
+      `SCREENSHOT_VIEWPORT must be <width>x<height>, such as 360x640; got "${text}".`,
+    );
+  }
+  return { width: Number(match[1]), height: Number(match[2]) };
+}
+
 function defineScreenshotProject(language) {
   return {
     name: `screenshots-${language}`,
     testDir: 'test/e2e/screenshots',
     timeout: 240000,
-    use: { language, deviceScaleFactor: 2 },
+    use: {
+      language,
+      deviceScaleFactor: 2,
+      viewport: parseViewport(
+        process.env.SCREENSHOT_VIEWPORT || DEFAULT_VIEWPORT,
+      ),
+    },
   };
 }
 
@@ -31,7 +49,7 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     baseURL: urls.preview,
-    viewport: { width: 390, height: 844 },
+    viewport: parseViewport(DEFAULT_VIEWPORT),
     actionTimeout: 20000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
