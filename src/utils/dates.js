@@ -1,10 +1,14 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
+import updateLocale from 'dayjs/plugin/updateLocale';
 import utc from 'dayjs/plugin/utc';
 
 import i18n from '../i18n';
 
 dayjs.extend(utc);
+dayjs.extend(updateLocale);
+// dayjs's Arabic locale labels the hour from noon as morning.
+dayjs.updateLocale('ar', { meridiem: hour => (hour < 12 ? 'ص' : 'م') });
 
 const ISO_DATE = 'YYYY-MM-DD';
 

@@ -24,3 +24,13 @@ test('Arabic dates are Gregorian, in Latin digits', async () => {
 
   expect(dubai.formatDate('2027-01-31')).toBe('31 يناير 2027');
 });
+
+test.each([
+  ['07:59', '11:59 ص'],
+  ['08:01', '12:01 م'],
+  ['20:01', '12:01 ص'],
+])('in Arabic, %s UTC reads %s', async (utcTime, expected) => {
+  await i18n.changeLanguage('ar');
+
+  expect(dubai.formatTime(`2027-01-31T${utcTime}:00+00:00`)).toBe(expected);
+});
