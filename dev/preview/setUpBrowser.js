@@ -1,5 +1,5 @@
 /** Supplies what react-native-web lacks. It is the preview's first import. */
-import { BackHandler, I18nManager, TextInput } from 'react-native';
+import { BackHandler, I18nManager, StyleSheet, TextInput } from 'react-native';
 
 import { LANGUAGE_STORAGE_KEY } from './storageKeys';
 
@@ -11,6 +11,16 @@ document.documentElement.lang = language;
 document.documentElement.dir = direction;
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 BackHandler.addEventListener = () => ({ remove() {} });
+
+// React Native mirrors `textAlign: 'left'` in a right-to-left layout; the browser calls that 'start'.
+const { create } = StyleSheet;
+StyleSheet.create = function createWithMirroredAlignment(styles) {
+  const entries = Object.entries(styles).map(([name, style]) => [
+    name,
+    style?.textAlign === 'left' ? { ...style, textAlign: 'start' } : style,
+  ]);
+  return create(Object.fromEntries(entries));
+};
 
 // The browser would scroll a bottom sheet's container to a field that is focused while it opens.
 const { focus } = HTMLElement.prototype;

@@ -3,6 +3,15 @@ import { StyleSheet, Text } from 'react-native';
 import { colors } from '../constants/colors';
 import { MAX_FONT_SCALE, textVariants } from '../constants/fonts';
 import { isRtl } from '../constants/layout';
+import { detectDirection } from '../utils/bidi';
+
+const LAYOUT_DIRECTION = isRtl ? 'rtl' : 'ltr';
+
+/** Text that can be truncated runs in its own direction, so that the ellipsis replaces its end. */
+function selectDirection({ children, numberOfLines }) {
+  const canTruncate = numberOfLines > 0 && typeof children === 'string';
+  return (canTruncate && detectDirection(children)) || LAYOUT_DIRECTION;
+}
 
 /** @param {{variant?: keyof textVariants, color?: string, isCentered?: boolean} & import('react-native').TextProps} props */
 export function AppText({
@@ -17,6 +26,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
+        styles[selectDirection(textProps)],
         textVariants[variant],
         { color },
         isCentered && styles.centered,
@@ -45,7 +55,10 @@ export function SectionLabel({ style, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  text: { writingDirection: isRtl ? 'rtl' : 'ltr' },
+  // React Native mirrors 'left' in a right-to-left layout, whatever the text's own direction.
+  text: { textAlign: 'left' },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
   centered: { textAlign: 'center' },
   sectionLabel: { marginHorizontal: 4 },
 });
