@@ -186,6 +186,25 @@ describe('Tap to Pay', () => {
     expect(collectTap).not.toHaveBeenCalled();
   });
 
+  test("says that a refused card can't be used, and starts no payment", async () => {
+    await renderTap(async () => ({ outcome: 'refused' }));
+
+    expect(screen.getByText("This card can't be used")).toBeVisible();
+    expect(navigation.replace).not.toHaveBeenCalled();
+  });
+
+  test('reads another card after a refused one', async () => {
+    const collectTap = jest.fn(async () => COLLECTED);
+    collectTap.mockResolvedValueOnce({ outcome: 'refused' });
+    await renderTap(collectTap);
+
+    await pressButton('Try again');
+
+    expect(navigation.replace.mock.calls).toEqual([
+      ['Payment', { draft: DRAFT, method: 'tap', paymentToken: 'tok_1' }],
+    ]);
+  });
+
   test('stops the reader when the app goes to the background', async () => {
     await renderTap(createPendingCall());
 
