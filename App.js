@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { apiClient } from './src/api/client';
+import { clearPersistedCache } from './src/api/queryCache';
 import { QueryProvider } from './src/api/QueryProvider';
 import { restoreSession, useSessionId } from './src/api/session';
 import { ConfirmProvider } from './src/components/ConfirmDialog';
@@ -47,7 +48,11 @@ export default function App({ apiUrl, adapters }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <AdaptersContext value={adapters}>
-            <ErrorBoundary FallbackComponent={RecoveryView}>
+            <ErrorBoundary
+              FallbackComponent={RecoveryView}
+              // A cached response that caused the error would cause it again after every restart.
+              onError={clearPersistedCache}
+            >
               {isSessionRestored ? <SessionRoot /> : <LaunchView />}
             </ErrorBoundary>
             <ToastHost />

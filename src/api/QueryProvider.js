@@ -4,7 +4,12 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useAdapters } from '../hooks/useAdapters';
-import { createPersistOptions, createQueryClient } from './queryCache';
+import {
+  clearPersistedCache,
+  createPersistOptions,
+  createQueryClient,
+} from './queryCache';
+import { getSession } from './session';
 
 function subscribeToForeground(setFocused) {
   const subscription = AppState.addEventListener('change', state =>
@@ -23,6 +28,16 @@ export function QueryProvider({ sessionId, children }) {
     onlineManager.setEventListener(network.subscribe);
     focusManager.setEventListener(subscribeToForeground);
   }, [network]);
+
+  useEffect(
+    () => () => {
+      // Android also unmounts the app with its activity, and the cache must outlive that.
+      if (getSession()?.id !== sessionId) {
+        clearPersistedCache();
+      }
+    },
+    [sessionId],
+  );
 
   return (
     <PersistQueryClientProvider

@@ -9,6 +9,16 @@ export const CACHE_STORAGE_KEY = 'wasla.queryCache';
 // Below the 24.8 days at which a JavaScript timer overflows.
 const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
 
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: CACHE_STORAGE_KEY,
+});
+
+/** Deletes the stored cache, and cancels a throttled write that would store it again. */
+export function clearPersistedCache() {
+  persister.removeClient().catch(console.warn);
+}
+
 /** Refetches the mounted queries and marks the others stale. */
 export function invalidateServerData(queryClient) {
   queryClient.invalidateQueries({ predicate: query => !query.meta?.isStatic });
@@ -52,7 +62,7 @@ export function createQueryClient() {
 }
 
 function keepFirstPage(data) {
-  return data.pages
+  return data?.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;
 }
@@ -60,10 +70,7 @@ function keepFirstPage(data) {
 /** A query with `meta: {isTransient: true}`, such as a search or a quote, is not stored. */
 export function createPersistOptions(sessionId) {
   return {
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: CACHE_STORAGE_KEY,
-    }),
+    persister,
     // Another session's cache is discarded, and so is one from another response format.
     buster: `1:${sessionId}`,
     maxAge: CACHE_LIFETIME_MS,
