@@ -19,9 +19,11 @@ export function clearPersistedCache() {
   persister.removeClient().catch(console.warn);
 }
 
-/** Refetches the mounted queries and marks the others stale. */
+/** Marks server data stale, and resolves once the mounted queries have been refetched. */
 export function invalidateServerData(queryClient) {
-  queryClient.invalidateQueries({ predicate: query => !query.meta?.isStatic });
+  return queryClient.invalidateQueries({
+    predicate: query => !query.meta?.isStatic,
+  });
 }
 
 /** Removes everything that was read as a member of a business. */
@@ -53,8 +55,10 @@ export function createQueryClient() {
     },
     queryCache: new QueryCache({ onError: recheckMembership }),
     mutationCache: new MutationCache({
-      // Any write can change any list or total.
-      onSuccess: () => invalidateServerData(queryClient),
+      // Any write can change any list or total. A returned promise would delay the mutation.
+      onSuccess: () => {
+        invalidateServerData(queryClient);
+      },
       onError: recheckMembership,
     }),
   });

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
-import { AppText } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Gradient } from './Gradient';
 import { IconButton } from './IconButton';
 import { OfflineBar } from './OfflineBar';
@@ -95,6 +95,16 @@ export function ScreenHeader({ children, ...barProps }) {
   );
 }
 
+/** A status `pill` beside a line of text, below the amount in a ScreenHeader. */
+export function HeaderStatus({ pill, children }) {
+  return (
+    <View aria-live="polite" style={styles.status}>
+      {pill}
+      <Caption color={colors.textOnDark}>{children}</Caption>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   surface: {
     paddingHorizontal: spacing.gutter,
@@ -121,4 +131,11 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   action: { minWidth: sizes.touchTarget },
   summary: { alignItems: 'center', gap: 4, paddingBottom: 4 },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.smallGap,
+  },
 });

@@ -6,7 +6,9 @@ import { radii, spacing } from '../constants/layout';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { ScreenHeader } from './Header';
 import { IconTile } from './Icon';
+import { Screen, ScreenBody } from './Screen';
 import { SkeletonRows } from './Skeleton';
 import { getErrorMessage } from './Toast';
 
@@ -52,18 +54,38 @@ export function NoResultsState({ onClear }) {
   );
 }
 
+export function OfflineState() {
+  const { t } = useTranslation();
+  return (
+    <MessageState
+      icon="cloud-off-outline"
+      title={t('offline.title')}
+      message={t('offline.message')}
+    />
+  );
+}
+
+/** A failed load, with a retry button. */
+export function ErrorState({ title, onRetry, ...stateProps }) {
+  const { t } = useTranslation();
+  return (
+    <MessageState
+      icon="alert-circle-outline"
+      tone="error"
+      title={title ?? t('errors.title')}
+      actionLabel={t('actions.retry')}
+      onAction={onRetry}
+      {...stateProps}
+    />
+  );
+}
+
 /** What to show for a `query` that has no data: offline, refused, failed or loading. */
 export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
   const { t } = useTranslation();
   const { error } = query;
   if (query.isPaused) {
-    return (
-      <MessageState
-        icon="cloud-off-outline"
-        title={t('offline.title')}
-        message={t('offline.message')}
-      />
-    );
+    return <OfflineState />;
   }
   if (!error || query.isFetching) {
     return skeleton;
@@ -79,14 +101,19 @@ export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
     );
   }
   return (
-    <MessageState
-      icon="alert-circle-outline"
-      tone="error"
-      title={t('errors.title')}
-      message={getErrorMessage(error)}
-      actionLabel={t('actions.retry')}
-      onAction={query.refetch}
-    />
+    <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />
+  );
+}
+
+/** A whole pushed screen, for as long as its `query` has no data. */
+export function QueryFallbackScreen({ title, query }) {
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenBody>
+        <QueryFallback query={query} />
+      </ScreenBody>
+    </Screen>
   );
 }
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { listStorageKeys, parseVersionedRecord } from '../utils/storedRecords';
 
-export const DRAFT_FORMAT_VERSION = 1;
+const DRAFT_FORMAT_VERSION = 1;
 
 /**
  * A link or invoice that exists only on this phone. `docs/links.md` describes the format.
@@ -28,20 +29,8 @@ function enqueueWrite(write) {
   return lastWrite;
 }
 
-/** Returns null for a missing or corrupt value and for another format version. */
-function parseDraft(text) {
-  try {
-    const draft = JSON.parse(text);
-    return draft?.version === DRAFT_FORMAT_VERSION ? draft : null;
-  } catch {
-    return null;
-  }
-}
-
-async function listDraftKeys(userId) {
-  const keys = await AsyncStorage.getAllKeys();
-  return keys.filter(key => key.startsWith(getKeyPrefix(userId)));
-}
+const parseDraft = text => parseVersionedRecord(text, DRAFT_FORMAT_VERSION);
+const listDraftKeys = userId => listStorageKeys(getKeyPrefix(userId));
 
 /** Replaces the draft `id` with `update(storedDraft)`; a result of null deletes it. */
 function updateDraft(userId, id, update) {

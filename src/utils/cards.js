@@ -43,7 +43,7 @@ export function getCardFormat(number) {
   return { ...DEFAULT_FORMAT, ...NETWORKS[detectCardBrand(number)] };
 }
 
-export function passesLuhnCheck(digits) {
+function passesLuhnCheck(digits) {
   const checksum = [...digits].reverse().reduce((sum, digit, index) => {
     const value = Number(digit) * (index % 2 === 1 ? 2 : 1);
     return sum + (value > 9 ? value - 9 : value);

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/Header';
 import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { METHOD_ICONS } from '../../constants/payments';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -52,9 +53,7 @@ export function CardFormView({ draft, scannedCard, notice, onScan }) {
       </ScreenHeader>
       <ScreenBody>
         {notice}
-        {!isOnline && (
-          <Banner icon="cloud-off-outline" message={t('offline.required')} />
-        )}
+        <OfflineNotice />
         {isOnline && form.status ? (
           <Banner tone="error" message={form.status} />
         ) : null}

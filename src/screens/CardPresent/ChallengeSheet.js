@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconTile } from '../../components/Icon';
-import { MessageState } from '../../components/StateViews';
+import { ErrorState } from '../../components/StateViews';
+import { WebPageView } from '../../components/WebPageView';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -23,7 +23,7 @@ export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
   const { ChallengePage } = useAdapters().cardEntry;
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const [pageStatus, setPageStatus] = useState('loading');
+
   const cancelChallenge = () => onFinish('cancelled');
 
   return (
@@ -53,40 +53,26 @@ export function ChallengeSheet({ challengeUrl, returnUrl, onFinish }) {
               onPress={cancelChallenge}
             />
           </View>
-          {pageStatus === 'failed' ? (
-            <MessageState
-              icon="cloud-off-outline"
-              tone="error"
-              title={t('challenge.failedTitle')}
-              message={t('challenge.failedMessage')}
-              actionLabel={t('actions.retry')}
-              onAction={() => setPageStatus('loading')}
-            >
-              <Button
-                variant="text"
-                title={t('challenge.checkPayment')}
-                onPress={() => onFinish('unknown')}
-              />
-            </MessageState>
-          ) : (
-            <View style={styles.fill}>
-              <ChallengePage
-                url={challengeUrl}
-                returnUrl={returnUrl}
-                onReturn={() => onFinish('completed')}
-                onLoad={() => setPageStatus('loaded')}
-                onError={() => setPageStatus('failed')}
-              />
-              {pageStatus === 'loading' && (
-                <ActivityIndicator
-                  aria-label={t('loading')}
-                  size="large"
-                  color={colors.goldOnLight}
-                  style={styles.spinner}
+          <WebPageView
+            Page={ChallengePage}
+            url={challengeUrl}
+            returnUrl={returnUrl}
+            onReturn={() => onFinish('completed')}
+            renderFailure={reload => (
+              <ErrorState
+                icon="cloud-off-outline"
+                title={t('challenge.failedTitle')}
+                message={t('challenge.failedMessage')}
+                onRetry={reload}
+              >
+                <Button
+                  variant="text"
+                  title={t('challenge.checkPayment')}
+                  onPress={() => onFinish('unknown')}
                 />
-              )}
-            </View>
-          )}
+              </ErrorState>
+            )}
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -111,5 +97,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   fill: { flex: 1 },
-  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -3,21 +3,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
-  View,
 } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { HeaderBar, HeaderSurface } from '../../components/Header';
+import { DarkMessage, DarkScreen } from '../../components/DarkScreen';
 import { HeroAmount } from '../../components/HeroAmount';
-import { colors } from '../../constants/colors';
-import { spacing } from '../../constants/layout';
 import { METHOD_ICONS } from '../../constants/payments';
 import { useAdapters } from '../../hooks/useAdapters';
-import { useBottomMargin } from '../../hooks/useInsets';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { TapTarget } from './TapTarget';
 import { useTapCollection } from './useTapCollection';
@@ -59,7 +53,7 @@ export function TapToPayScreen({ navigation, route }) {
   const { device } = useAdapters();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const paddingBottom = useBottomMargin() + spacing.smallGap;
+
   const { height } = useWindowDimensions();
   const availability = useTapToPayAvailability(draft.currency);
   const tap = useTapCollection(
@@ -85,37 +79,9 @@ export function TapToPayScreen({ navigation, route }) {
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
   }, [title, message]);
 
-  return (
-    <HeaderSurface
-      radius={0}
-      hasCircle={false}
-      style={[styles.screen, { paddingBottom }]}
-    >
-      <HeaderBar isModal title={t('methods.tap')} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <TapTarget
-          size={Math.min(MAX_TARGET_SIZE, height * TARGET_HEIGHT_RATIO)}
-          icon={icon}
-          appearance={appearance}
-        />
-        <View style={styles.text}>
-          <HeroAmount
-            amountMinor={draft.totalMinor}
-            currency={draft.currency}
-          />
-          <AppText
-            role="heading"
-            variant="title"
-            color={colors.white}
-            isCentered
-          >
-            {title}
-          </AppText>
-          <AppText color={colors.textOnDark} isCentered>
-            {message}
-          </AppText>
-        </View>
-      </ScrollView>
+  const footer = (
+    <>
+      {' '}
       {action && (
         <Button
           variant="gold"
@@ -130,21 +96,34 @@ export function TapToPayScreen({ navigation, route }) {
         disabled={!isOnline || status === 'processing'}
         onPress={() => navigation.replace('Payment', { draft, method: 'qr' })}
       />
-    </HeaderSurface>
+    </>
+  );
+
+  return (
+    <DarkScreen
+      title={t('methods.tap')}
+      footer={footer}
+      contentStyle={styles.content}
+    >
+      <TapTarget
+        size={Math.min(MAX_TARGET_SIZE, height * TARGET_HEIGHT_RATIO)}
+        icon={icon}
+        appearance={appearance}
+      />
+      <DarkMessage
+        title={title}
+        titleVariant="title"
+        message={message}
+        style={styles.message}
+      >
+        <HeroAmount amountMinor={draft.totalMinor} currency={draft.currency} />
+      </DarkMessage>
+    </DarkScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'space-evenly',
-  },
-  text: {
-    minHeight: 130,
-    paddingHorizontal: spacing.gutter,
-    alignItems: 'center',
-    gap: spacing.smallGap,
-  },
+  content: { justifyContent: 'space-evenly', gap: 0 },
+  // Keeps the target still when a longer message replaces a shorter one.
+  message: { minHeight: 130 },
 });

@@ -3,13 +3,12 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Caption } from '../../components/AppText';
 import { Banner, SetupBanner } from '../../components/Banner';
 import { HeaderSurface } from '../../components/Header';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
 import { useContentInset } from '../../hooks/useInsets';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { AmountPanel } from './entry/AmountPanel';
 import { BusinessBar } from './entry/BusinessBar';
 import { ChargeButton } from './entry/ChargeButton';
@@ -18,8 +17,8 @@ import { Keypad } from './entry/Keypad';
 import { OptionChips } from './entry/OptionChips';
 import { UnattendedPayments } from './entry/UnattendedPayments';
 import { useSelectedStore } from './entry/useSelectedStore';
-import { MethodSheet } from './methods/MethodSheet';
 import { getMethodRoute } from './methods/methodRoutes';
+import { MethodSheet } from './methods/MethodSheet';
 import { isCommitted } from './tracking/paymentStatus';
 import { usePaymentTracker } from './tracking/usePayments';
 import { useIsCompact } from './useIsCompact';
@@ -43,7 +42,6 @@ function useResetAfterSale(form) {
 
 export function ChargeScreen({ navigation, route }) {
   const { t } = useTranslation('charge');
-  const isOnline = useIsOnline();
   const isCompact = useIsCompact();
   const paddingBottom = useContentInset();
   const [form] = useState(createChargeForm);
@@ -76,7 +74,7 @@ export function ChargeScreen({ navigation, route }) {
         <Keypad form={form} />
       </ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>
-        {!isOnline && <Caption isCentered>{t('offlineReason')}</Caption>}
+        <OfflineNotice isCompact message={t('offlineReason')} />
         <ChargeButton
           form={form}
           storeId={store?.id}

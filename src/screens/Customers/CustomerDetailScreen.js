@@ -9,10 +9,10 @@ import { ScreenHeader } from '../../components/Header';
 import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { Screen, ScreenFooter } from '../../components/Screen';
 import {
   MessageState,
-  QueryFallback,
+  QueryFallbackScreen,
   getVisibleData,
 } from '../../components/StateViews';
 import { TransactionRow } from '../../components/TransactionRow';
@@ -50,12 +50,7 @@ export function CustomerDetailScreen({ navigation, route }) {
 
   if (!customer) {
     return (
-      <Screen>
-        <ScreenHeader title={t('detail.title')} />
-        <ScreenBody>
-          <QueryFallback query={customerQuery} />
-        </ScreenBody>
-      </Screen>
+      <QueryFallbackScreen title={t('detail.title')} query={customerQuery} />
     );
   }
   return (

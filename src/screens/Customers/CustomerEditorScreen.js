@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../api/account';
 import { useDeleteCustomer } from '../../api/customers';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { ScreenHeader } from '../../components/Header';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { AddRow, SettingRow } from '../../components/SettingRow';
 import { FormField } from '../../components/TextField';
@@ -120,9 +120,7 @@ export function CustomerEditorScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title={t(isNew ? 'new' : 'edit')} />
       <ScreenBody>
-        {!isOnline && (
-          <Banner icon="cloud-off-outline" message={t('offline.required')} />
-        )}
+        <OfflineNotice />
         <ContactFields form={form} emailHint={t('fields.emailHint')} />
         <FormField
           form={form}

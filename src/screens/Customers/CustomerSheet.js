@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCustomers } from '../../api/customers';
-import { Caption } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { OnlineButton } from '../../components/OnlineButton';
 import { AddRow, SettingRow } from '../../components/SettingRow';
 import { Sheet } from '../../components/Sheet';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { MessageState, QueryContent } from '../../components/StateViews';
 import { TextField } from '../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { ContactFields } from './ContactFields';
 import { CustomerRow } from './CustomerRow';
 import { prefillCustomer } from './prefillCustomer';
@@ -20,7 +20,6 @@ import { useCustomerForm } from './useCustomerForm';
 
 function InlineEditor({ customer, requiresEmail, onSaved, onCancel }) {
   const { t } = useTranslation('customers');
-  const isOnline = useIsOnline();
   const form = useCustomerForm({ customer, requiresEmail, onSaved });
   return (
     <>
@@ -28,10 +27,8 @@ function InlineEditor({ customer, requiresEmail, onSaved, onCancel }) {
         form={form}
         emailHint={requiresEmail ? t('picker.emailRequired') : undefined}
       />
-      {!isOnline && <Caption isCentered>{t('offline.required')}</Caption>}
-      <Button
+      <OnlineButton
         title={t('picker.save')}
-        disabled={!isOnline}
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
@@ -69,14 +66,7 @@ function CustomerOptions({ search, selectedId, onPress }) {
                 />
               ))}
             </RowGroup>
-            {query.hasNextPage && (
-              <Button
-                variant="text"
-                title={t('showMore')}
-                isLoading={query.isFetchingNextPage}
-                onPress={query.fetchNextPage}
-              />
-            )}
+            {query.hasNextPage && <ShowMoreButton query={query} />}
           </>
         )
       }

@@ -1,24 +1,20 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLink } from '../../api/links';
-import { AppText, Caption } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Banner, SetupBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { ScreenHeader } from '../../components/Header';
+import { HeaderStatus } from '../../components/Header';
 import { HeroAmount } from '../../components/HeroAmount';
-import { IconButton } from '../../components/IconButton';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { ScreenFooter } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
-import { QueryContent, getVisibleData } from '../../components/StateViews';
 import { showToast } from '../../components/Toast';
 import { colors } from '../../constants/colors';
-import { spacing } from '../../constants/layout';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { DocumentDetailLayout } from '../Documents/DocumentDetailLayout';
 import { NoteHistory } from '../Notes/NoteHistory';
 import { LinkAmounts, LinkFacts } from './LinkFacts';
 import { LinkPayments } from './LinkPayments';
@@ -44,12 +40,9 @@ function LinkSummary({ link }) {
           {link.title}
         </AppText>
       )}
-      <View aria-live="polite" style={styles.state}>
-        <PayableStatePill state={link.state} />
-        <Caption color={colors.textOnDark}>
-          {t(link.singleUse ? 'singleUse' : 'multiUse')}
-        </Caption>
-      </View>
+      <HeaderStatus pill={<PayableStatePill state={link.state} />}>
+        {t(link.singleUse ? 'singleUse' : 'multiUse')}
+      </HeaderStatus>
     </>
   );
 }
@@ -164,7 +157,7 @@ function LinkSections({ link, refetchInterval }) {
   );
 }
 
-export function LinkDetailScreen({ navigation, route }) {
+export function LinkDetailScreen({ route }) {
   const { t } = useTranslation('links');
   const isFocused = useIsFocused();
   const getPollInterval = link =>
@@ -172,44 +165,16 @@ export function LinkDetailScreen({ navigation, route }) {
   const query = useLink(route.params.id, {
     refetchInterval: ({ state }) => getPollInterval(state.data),
   });
-  useRefetchOnFocus(query.refetch);
-  const link = getVisibleData(query);
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={t('paymentLink')}
-        action={
-          link && (
-            <IconButton
-              icon="eye-outline"
-              label={t('preview.action')}
-              onPress={() =>
-                navigation.navigate('PagePreview', { url: link.url })
-              }
-            />
-          )
-        }
-      >
-        {link && <LinkSummary link={link} />}
-      </ScreenHeader>
-      <ScreenBody onRefresh={query.refetch}>
-        <QueryContent query={query}>
-          {() => (
-            <LinkSections link={link} refetchInterval={getPollInterval(link)} />
-          )}
-        </QueryContent>
-      </ScreenBody>
-      {link && <LinkFooter link={link} />}
-    </Screen>
+    <DocumentDetailLayout
+      title={t('paymentLink')}
+      query={query}
+      renderSummary={link => <LinkSummary link={link} />}
+      renderSections={link => (
+        <LinkSections link={link} refetchInterval={getPollInterval(link)} />
+      )}
+      renderFooter={link => <LinkFooter link={link} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  state: {
-    marginTop: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.smallGap,
-  },
-});

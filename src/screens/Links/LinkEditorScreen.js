@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../api/account';
@@ -9,12 +8,13 @@ import {
   useLink,
   useUpdateLink,
 } from '../../api/links';
-import { Banner, SetupBanner } from '../../components/Banner';
+import { SetupBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen, ScreenBody } from '../../components/Screen';
-import { QueryFallback } from '../../components/StateViews';
+import { QueryFallbackScreen } from '../../components/StateViews';
 import { showErrorToast, showToast } from '../../components/Toast';
 import {
   DraftBanner,
@@ -26,6 +26,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { TotalFooter } from '../Documents/TotalFooter';
+import { useInitialValues } from '../Documents/useInitialValues';
 import { LinkFields } from './LinkFields';
 import {
   buildDuplicateValues,
@@ -125,13 +126,7 @@ function LinkForm({ title, initialValues, linkId, draftId }) {
       <ScreenBody>
         <SetupBanner />
         <DraftBanner draftId={draftId} />
-        {!isOnline && (
-          <Banner
-            tone="info"
-            icon="cloud-off-outline"
-            message={t(linkId ? 'offline.required' : 'editor.offline')}
-          />
-        )}
+        <OfflineNotice message={linkId ? undefined : t('editor.offline')} />
         <LinkFields form={form} isNew={!linkId} />
         {draftId && (
           <Button
@@ -165,19 +160,12 @@ export function LinkEditorScreen({ route }) {
   const sourceQuery = useLink(sourceId, { enabled: Boolean(sourceId) });
   const title = t(id || draft ? 'editor.editTitle' : 'editor.newTitle');
 
-  function buildInitialValues() {
-    if (!sourceId) {
+  const initialValues = useInitialValues(sourceQuery, link => {
+    if (!link) {
       return draft ? pickLinkValues(draft.body) : buildEmptyLink(account);
     }
-    const link = sourceQuery.data;
-    return link && (id ? pickLinkValues(link) : buildDuplicateValues(link));
-  }
-
-  // Set once, so that a refetch of the source does not touch the form.
-  const [initialValues, setInitialValues] = useState(buildInitialValues);
-  if (!initialValues && sourceQuery.data) {
-    setInitialValues(buildInitialValues());
-  }
+    return id ? pickLinkValues(link) : buildDuplicateValues(link);
+  });
 
   return initialValues ? (
     <LinkForm
@@ -187,11 +175,6 @@ export function LinkEditorScreen({ route }) {
       draftId={draft?.id}
     />
   ) : (
-    <Screen>
-      <ScreenHeader title={title} />
-      <ScreenBody>
-        <QueryFallback query={sourceQuery} />
-      </ScreenBody>
-    </Screen>
+    <QueryFallbackScreen title={title} query={sourceQuery} />
   );
 }

@@ -1,20 +1,16 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTransactions } from '../../api/transactions';
 import { AppText, Caption } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { SettingRow } from '../../components/SettingRow';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { SkeletonRows } from '../../components/Skeleton';
 import { TransactionRow } from '../../components/TransactionRow';
 import { spacing } from '../../constants/layout';
 import { useMoney } from '../../hooks/useMoney';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-
-const PAGE_SIZE = 5;
+import { useDocumentPayments } from '../Documents/useDocumentPayments';
 
 function TotalsRow({ link }) {
   const { t } = useTranslation('links');
@@ -25,7 +21,7 @@ function TotalsRow({ link }) {
     <View accessible style={styles.totals}>
       <View style={styles.count}>
         <AppText variant="bodyStrong">
-          {t('paymentCount', { count: paymentCount })}{' '}
+          {t('paymentCount', { count: paymentCount })}
         </AppText>
         {refundedMinor > 0 && (
           <Caption>{t('detail.refunded', { amount: refunded })}</Caption>
@@ -41,16 +37,7 @@ function TotalsRow({ link }) {
 /** The count and total of a link's payments, above every attempt to pay it. */
 export function LinkPayments({ link, refetchInterval }) {
   const { t } = useTranslation('links');
-  const query = useTransactions(
-    { sourceId: link.id, limit: PAGE_SIZE },
-    { refetchInterval },
-  );
-  const { refetch } = query;
-  useRefetchOnFocus(refetch);
-  // The payment that closes a link also ends the polling.
-  useEffect(() => {
-    refetch();
-  }, [link.paymentCount, refetch]);
+  const query = useDocumentPayments(link, { refetchInterval });
   const isMissingPayments = !query.data && link.paymentCount > 0;
   const isAwaitingPayment = link.state === 'active' && link.paymentCount === 0;
 
@@ -75,7 +62,7 @@ export function LinkPayments({ link, refetchInterval }) {
         <SettingRow
           icon={query.isPaused ? 'cloud-off-outline' : 'refresh'}
           title={t(query.isPaused ? 'offline.message' : 'errors.title')}
-          onPress={query.isPaused ? undefined : () => refetch()}
+          onPress={query.isPaused ? undefined : () => query.refetch()}
         />
       )}
       {query.data?.map(transaction => (
@@ -86,14 +73,7 @@ export function LinkPayments({ link, refetchInterval }) {
           showsDate
         />
       ))}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          title={t('detail.morePayments')}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <ShowMoreButton query={query} />}
     </RowGroup>
   );
 }

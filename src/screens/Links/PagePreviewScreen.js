@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ScreenHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { MessageState } from '../../components/StateViews';
+import { ErrorState, OfflineState } from '../../components/StateViews';
+import { WebPageView } from '../../components/WebPageView';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { useAdapters } from '../../hooks/useAdapters';
@@ -21,36 +21,15 @@ function PreviewPage({ url }) {
   const { t, i18n } = useTranslation();
   const { WebPage } = useAdapters();
   const marginBottom = useBottomMargin();
-  const [status, setStatus] = useState('loading');
-
-  if (status === 'failed') {
-    return (
-      <MessageState
-        icon="alert-circle-outline"
-        tone="error"
-        title={t('errors.title')}
-        message={t('errors.network')}
-        actionLabel={t('actions.retry')}
-        onAction={() => setStatus('loading')}
-      />
-    );
-  }
   return (
-    <View style={[styles.page, { marginBottom }]}>
-      <WebPage
-        url={buildPreviewUrl(url, i18n.language)}
-        onLoad={() => setStatus('loaded')}
-        onError={() => setStatus('failed')}
-      />
-      {status === 'loading' && (
-        <ActivityIndicator
-          aria-label={t('loading')}
-          size="large"
-          color={colors.goldOnLight}
-          style={styles.spinner}
-        />
+    <WebPageView
+      Page={WebPage}
+      url={buildPreviewUrl(url, i18n.language)}
+      renderFailure={reload => (
+        <ErrorState message={t('errors.network')} onRetry={reload} />
       )}
-    </View>
+      style={[styles.page, { marginBottom }]}
+    />
   );
 }
 
@@ -63,11 +42,7 @@ export function PagePreviewScreen({ route }) {
       {useIsOnline() ? (
         <PreviewPage url={route.params.url} />
       ) : (
-        <MessageState
-          icon="cloud-off-outline"
-          title={t('offline.title')}
-          message={t('offline.message')}
-        />
+        <OfflineState />
       )}
     </Screen>
   );
@@ -75,7 +50,6 @@ export function PagePreviewScreen({ route }) {
 
 const styles = StyleSheet.create({
   page: {
-    flex: 1,
     marginHorizontal: spacing.smallGap,
     marginTop: spacing.smallGap,
     borderRadius: radii.innerHeader,
@@ -84,5 +58,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -4,12 +4,11 @@ import { v4 as createUuid } from 'uuid';
 import * as yup from 'yup';
 
 import { useAddNote } from '../../api/notes';
-import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Sheet } from '../../components/Sheet';
 import { FormField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { getRequiredMessage, noteRule } from '../../utils/validation';
 
 const validationSchema = yup.object({
@@ -18,7 +17,6 @@ const validationSchema = yup.object({
 
 function NoteForm({ subject, unsavedNoteRef, onSaved }) {
   const { t } = useTranslation('notes');
-  const isOnline = useIsOnline();
   const addNote = useAddNote(subject);
   const form = useApiForm({
     initialValues: { body: unsavedNoteRef.current?.body ?? '' },
@@ -45,14 +43,13 @@ function NoteForm({ subject, unsavedNoteRef, onSaved }) {
         label={t('field')}
         isLabelHidden
         placeholder={t('placeholder')}
-        hint={isOnline ? t('hint') : t('offline.required')}
+        hint={t('hint')}
         multiline
         autoFocus
         onChangeText={changeBody}
       />
-      <Button
+      <OnlineButton
         title={t('save')}
-        disabled={!isOnline}
         isLoading={form.isSubmitting || addNote.isSuccess}
         onPress={form.submitForm}
       />

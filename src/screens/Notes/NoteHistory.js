@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNotes } from '../../api/notes';
 import { AppText, Caption } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { AddRow, SettingRow } from '../../components/SettingRow';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
@@ -68,12 +68,7 @@ export function NoteHistory({ transactionId, payableId }) {
       <RowGroup>
         {!query.data && <FallbackRow query={query} />}
         {query.hasNextPage && (
-          <Button
-            variant="text"
-            title={t('showEarlier')}
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
+          <ShowMoreButton query={query} title={t('showEarlier')} />
         )}
         {notes.map(note => (
           <NoteRow key={note.id} note={note} />

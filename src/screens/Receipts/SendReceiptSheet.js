@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import * as yup from 'yup';
 
 import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Sheet } from '../../components/Sheet';
 import { FormField, inputKinds } from '../../components/TextField';
 import { useApiForm } from '../../hooks/useApiForm';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { emailRule } from '../../utils/validation';
 import { useReceiptSender } from './useReceiptSender';
 import { useShareReceipt } from './useShareReceipt';
@@ -14,7 +14,6 @@ const validationSchema = yup.object({ toEmail: emailRule });
 
 function ReceiptForm({ transaction, initialEmail = '', onClose }) {
   const { t } = useTranslation('receipts');
-  const isOnline = useIsOnline();
   const { sendReceipt } = useReceiptSender(transaction.id);
   const { shareReceipt, canShare } = useShareReceipt(transaction);
   const form = useApiForm({
@@ -32,7 +31,7 @@ function ReceiptForm({ transaction, initialEmail = '', onClose }) {
         form={form}
         name="toEmail"
         label={t('email')}
-        hint={isOnline ? undefined : t('offline.required')}
+
         icon="email-outline"
         {...inputKinds.email}
         // The address is the customer's, so the phone's own must not be suggested.
@@ -40,9 +39,9 @@ function ReceiptForm({ transaction, initialEmail = '', onClose }) {
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
       />
-      <Button
+      <OnlineButton
         title={t('sendByEmail')}
-        disabled={!isOnline}
+
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />

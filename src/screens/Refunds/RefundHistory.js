@@ -5,7 +5,8 @@ import { SectionLabel } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { AddRow, SettingRow } from '../../components/SettingRow';
+import { SettingRow } from '../../components/SettingRow';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { StatusPill } from '../../components/StatusPill';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
@@ -65,10 +66,7 @@ export function RefundHistory({ transaction }) {
               <RefundRow key={refund.id} refund={refund} />
             ))}
             {query.hasNextPage && (
-              <AddRow
-                title={t('showEarlier')}
-                onPress={() => query.fetchNextPage()}
-              />
+              <ShowMoreButton query={query} title={t('showEarlier')} />
             )}
             {refundedMinor > 0 && (
               <SettingRow

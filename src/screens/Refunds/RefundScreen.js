@@ -13,6 +13,7 @@ import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/Header';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import {
   MessageState,
@@ -99,11 +100,12 @@ function RefundFlow({ transaction, storedRequest }) {
   return (
     <>
       <ScreenBody>
+        <OfflineNotice />
         <RefundFields form={form} transaction={transaction} />
         <Banner
           tone="neutral"
-          icon={isOnline ? 'information-outline' : 'cloud-off-outline'}
-          message={t(isOnline ? 'feesNotReturned' : 'offline.required')}
+          icon="information-outline"
+          message={t('feesNotReturned')}
         />
       </ScreenBody>
       <ScreenFooter>

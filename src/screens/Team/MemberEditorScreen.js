@@ -4,9 +4,9 @@ import * as yup from 'yup';
 import { useAccount } from '../../api/account';
 import { useInviteMember, useUpdateMember } from '../../api/team';
 import { Caption } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ScreenHeader } from '../../components/Header';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { FormField, inputKinds } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
@@ -73,9 +73,7 @@ export function MemberEditorScreen({ navigation, route }) {
         )}
       </ScreenHeader>
       <ScreenBody>
-        {!isOnline && (
-          <Banner icon="cloud-off-outline" message={t('offline.required')} />
-        )}
+        <OfflineNotice />
         {!member && (
           <FormField
             form={form}

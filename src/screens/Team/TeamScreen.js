@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ScreenHeader } from '../../components/Header';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { QueryContent, getVisibleData } from '../../components/StateViews';
 import { canManageMember } from './access';
 import { MemberRow } from './MemberRow';
@@ -45,14 +46,7 @@ export function TeamScreen({ navigation }) {
               {members.length === 1 && (
                 <Caption isCentered>{t('alone')}</Caption>
               )}
-              {query.hasNextPage && (
-                <Button
-                  variant="text"
-                  title={t('showMore')}
-                  isLoading={query.isFetchingNextPage}
-                  onPress={query.fetchNextPage}
-                />
-              )}
+              {query.hasNextPage && <ShowMoreButton query={query} />}
               <StoreList />
             </>
           )}

@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { SettingRow } from '../../components/SettingRow';
+import { DateRow } from '../../components/DateRow';
 import { Sheet } from '../../components/Sheet';
-import { useAdapters } from '../../hooks/useAdapters';
 import { useDates } from '../../hooks/useDates';
 import { RANGE_PRESETS, resolveRange } from './filters';
 
@@ -18,42 +16,30 @@ export function formatDateSpan({ from, to }, { formatShortDate }) {
 
 function CustomDates({ range, onChange }) {
   const { t } = useTranslation('transactions');
-  const { DatePickerDialog } = useAdapters();
-  const { formatDate, getToday } = useDates();
-  const [editedBound, setEditedBound] = useState(null);
+  const { getToday } = useDates();
 
   /** A date beyond the other bound moves that bound too. */
-  function selectDate(date) {
-    const { from, to } = { ...range, [editedBound]: date };
-    setEditedBound(null);
+  function changeBound(bound, date) {
+    const { from, to } = { ...range, [bound]: date };
     onChange(
       from <= to ? { ...range, from, to } : { ...range, from: date, to: date },
     );
   }
 
   return (
-    <>
-      <RowGroup>
-        {['from', 'to'].map(bound => (
-          <SettingRow
-            key={bound}
-            icon="calendar-blank-outline"
-            title={t(`filters.${bound}`)}
-            value={formatDate(range[bound])}
-            onPress={() => setEditedBound(bound)}
-          />
-        ))}
-      </RowGroup>
-      {editedBound && (
-        <DatePickerDialog
-          value={range[editedBound]}
+    <RowGroup>
+      {['from', 'to'].map(bound => (
+        <DateRow
+          key={bound}
+          icon="calendar-blank-outline"
+          title={t(`filters.${bound}`)}
+          date={range[bound]}
           minimumDate="2000-01-01"
           maximumDate={getToday()}
-          onSelect={selectDate}
-          onCancel={() => setEditedBound(null)}
+          onChange={date => changeBound(bound, date)}
         />
-      )}
-    </>
+      ))}
+    </RowGroup>
   );
 }
 

@@ -1,22 +1,19 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../api/account';
+import { invalidateServerData } from '../../api/queryCache';
 import { useTransaction } from '../../api/transactions';
-import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ScreenHeader } from '../../components/Header';
+import { HeaderStatus, ScreenHeader } from '../../components/Header';
 import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
+import { OfflineNotice } from '../../components/OfflineNotice';
 import { PaymentBreakdown } from '../../components/PaymentBreakdown';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { QueryContent, getVisibleData } from '../../components/StateViews';
 import { TaxDocumentRows } from '../../components/TaxDocumentRows';
 import { TransactionStatePill } from '../../components/TransactionRow';
-import { colors } from '../../constants/colors';
-import { spacing } from '../../constants/layout';
 import { useDates } from '../../hooks/useDates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { NoteHistory } from '../Notes/NoteHistory';
@@ -49,30 +46,19 @@ function HeaderSummary({ transaction }) {
         amountMinor={transaction.amountMinor}
         currency={transaction.currency}
       />
-      <View style={styles.status}>
-        <TransactionStatePill state={transaction.state} />
-        <AppText variant="caption" color={colors.textOnDark}>
-          {formatDateTime(transaction.createdAt)}
-        </AppText>
-      </View>
+      <HeaderStatus pill={<TransactionStatePill state={transaction.state} />}>
+        {formatDateTime(transaction.createdAt)}
+      </HeaderStatus>
     </>
   );
 }
 
 function TransactionContent({ transaction }) {
-  const { t } = useTranslation('transactions');
   const { can } = useAccount();
-  const isOnline = useIsOnline();
   const isCaptured = Boolean(transaction.capturedAt);
   return (
     <>
-      {isCaptured && !isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          message={t('detail.offline')}
-        />
-      )}
+      {isCaptured && <OfflineNotice />}
       <OutcomeBanner transaction={transaction} />
       {can('refunds') && <UnconfirmedRefundBanner transaction={transaction} />}
       <PayerCard transaction={transaction} />
@@ -102,11 +88,7 @@ export function TransactionDetailScreen({ navigation, route }) {
   const isCaptured = Boolean(transaction?.capturedAt);
 
   // Notes, refunds, receipts and documents each have a query of their own.
-  const refetchSections = () =>
-    queryClient.refetchQueries({
-      type: 'active',
-      predicate: ({ meta }) => !meta?.isStatic,
-    });
+  const refetchSections = () => invalidateServerData(queryClient);
 
   return (
     <Screen>
@@ -140,13 +122,3 @@ export function TransactionDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.smallGap,
-  },
-});

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { IconTile } from '../../../components/Icon';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { colors } from '../../../constants/colors';
@@ -72,9 +72,7 @@ export function MethodSheet({ draft, isOpen, onClose, onSelect }) {
         </AppText>
       }
     >
-      {!isOnline && (
-        <Banner icon="cloud-off-outline" message={t('offlineReason')} />
-      )}
+      <OfflineNotice message={t('offlineReason')} />
       {tapToPay.isOffered && (
         <Button
           icon={METHOD_ICONS.tap}

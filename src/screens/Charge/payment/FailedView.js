@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { colors } from '../../../constants/colors';
 import { METHOD_ICONS } from '../../../constants/payments';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -34,7 +35,7 @@ function RetryButtons({ method, isDeclined, onSwitchMethod, onChooseMethod }) {
   const isOnline = useIsOnline();
   return (
     <>
-      {!isOnline && <Caption isCentered>{t('offlineReason')}</Caption>}
+      <OfflineNotice isCompact message={t('offlineReason')} />
       <Button
         icon={METHOD_ICONS[method]}
         title={t(isDeclined ? 'result.otherCard' : 'actions.retry')}

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { DarkMessage } from '../../../components/DarkScreen';
 import { Icon } from '../../../components/Icon';
 import { colors } from '../../../constants/colors';
 import { spacing } from '../../../constants/layout';
@@ -9,7 +9,7 @@ import { Medallion } from './Medallion';
 /** The centre of a DarkLayout: an `icon`, or a spinner without one, above a title and a message. */
 export function StateMessage({ icon, title, message }) {
   return (
-    <View style={styles.state}>
+    <DarkMessage title={title} message={message}>
       <View style={styles.symbol}>
         <Medallion size={84} color={colors.gold}>
           {icon ? (
@@ -19,26 +19,10 @@ export function StateMessage({ icon, title, message }) {
           )}
         </Medallion>
       </View>
-      <AppText
-        role="heading"
-        variant="tabTitle"
-        color={colors.white}
-        isCentered
-      >
-        {title}
-      </AppText>
-      <AppText color={colors.textOnDark} isCentered>
-        {message}
-      </AppText>
-    </View>
+    </DarkMessage>
   );
 }
 
 const styles = StyleSheet.create({
-  state: {
-    paddingHorizontal: spacing.gutter,
-    alignItems: 'center',
-    gap: spacing.smallGap,
-  },
   symbol: { marginVertical: spacing.smallGap },
 });

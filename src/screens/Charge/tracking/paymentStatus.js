@@ -88,7 +88,7 @@ export function getPaymentStatus(payment) {
 }
 
 /** Whether a card or a customer's attempt is waiting for its outcome. */
-export function isUnderWay(payment) {
+function isUnderWay(payment) {
   const status = getPaymentStatus(payment);
   return isUnknownStatus(status)
     ? isCardMethod(payment.method)
@@ -96,7 +96,7 @@ export function isUnderWay(payment) {
 }
 
 /** Whether a customer can still pay by a QR code. A shared link, which never expires, is excluded. */
-export function hasPayableQrCode(payment) {
+function hasPayableQrCode(payment) {
   const { charge, isUrlExposed } = payment;
   if (!isUrlExposed || getPaymentStatus(payment) === 'unavailable') {
     return false;

@@ -1,4 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  listStorageKeys,
+  parseVersionedRecord,
+} from '../../../utils/storedRecords';
 
 const FORMAT_VERSION = 1;
 
@@ -25,15 +29,8 @@ function serializePayment(payment) {
   });
 }
 
-/** Returns null for `text` that is damaged or has another format version. */
-function parsePayment(text) {
-  try {
-    const { version, payment } = JSON.parse(text);
-    return version === FORMAT_VERSION ? payment : null;
-  } catch {
-    return null;
-  }
-}
+const parsePayment = text =>
+  parseVersionedRecord(text, FORMAT_VERSION)?.payment;
 
 /** Stores each payment of `memberId` under its own key, so that none can overwrite another. */
 export function createPaymentStorage(memberId) {
@@ -44,9 +41,8 @@ export function createPaymentStorage(memberId) {
 
   return {
     async loadPayments() {
-      const keys = await AsyncStorage.getAllKeys();
       const entries = await AsyncStorage.getMany(
-        keys.filter(key => key.startsWith(keyPrefix)),
+        await listStorageKeys(keyPrefix),
       );
       Object.entries(entries).forEach(([key, text]) =>
         textByKey.set(key, text),

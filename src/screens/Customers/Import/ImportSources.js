@@ -7,6 +7,7 @@ import { Banner } from '../../../components/Banner';
 import { Card, RowGroup } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { ScreenBody } from '../../../components/Screen';
 import { getErrorMessage } from '../../../components/Toast';
 import { colors } from '../../../constants/colors';
@@ -49,9 +50,7 @@ export function ImportSources({ error, onRetry, onPickContacts, onPickFile }) {
   };
   return (
     <ScreenBody>
-      {!isOnline && (
-        <Banner icon="cloud-off-outline" message={t('offline.required')} />
-      )}
+      <OfflineNotice />
       {isOnline && error && <ErrorBanner error={error} onRetry={onRetry} />}
       <RowGroup>
         <ListRow
