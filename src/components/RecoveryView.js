@@ -1,20 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from './Screen';
-import { MessageState } from './StateViews';
+import { ErrorState } from './StateViews';
 
 /** Replaces the app after an unexpected render error. */
 export function RecoveryView({ resetErrorBoundary }) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <MessageState
-        icon="alert-circle-outline"
-        tone="error"
+      <ErrorState 
         title={t('recovery.title')}
         message={t('recovery.message')}
         actionLabel={t('recovery.action')}
-        onAction={resetErrorBoundary}
+        onRetry={resetErrorBoundary}
       />
     </Screen>
   );

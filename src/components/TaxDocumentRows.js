@@ -1,32 +1,20 @@
-import { ActivityIndicator } from 'react-native';
 
 import { useShareTaxDocument, useTaxDocuments } from '../api/taxDocuments';
-import { colors } from '../constants/colors';
 import { useDates } from '../hooks/useDates';
 import { joinDetails } from '../utils/bidi';
 import { RowGroup } from './Card';
-import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { ShareFileRow } from './ShareFileRow';
 import { StaleDataBanner } from './StateViews';
-import { showErrorToast } from './Toast';
 
 function TaxDocumentRow({ document }) {
   const { formatDate } = useDates();
-  const { mutate, isPending } = useShareTaxDocument();
+  const shareMutation = useShareTaxDocument();
   return (
-    <ListRow
+    <ShareFileRow
       icon="file-pdf-box"
       title={document.title}
       subtitle={joinDetails(document.number, formatDate(document.createdAt))}
-      trailing={
-        isPending ? (
-          <ActivityIndicator color={colors.goldOnLight} />
-        ) : (
-          <Icon name="share-variant-outline" color={colors.goldOnLight} />
-        )
-      }
-      disabled={isPending}
-      onPress={() => mutate(document, { onError: showErrorToast })}
+      file={document} shareMutation={shareMutation}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,24 +12,13 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ScreenHeader } from '../../components/Header';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { MessageState, QueryFallback } from '../../components/StateViews';
+import { Spinner } from '../../components/Spinner';
+import { ErrorState, QueryFallback } from '../../components/StateViews';
 import { getErrorMessage, showToast } from '../../components/Toast';
-import { colors } from '../../constants/colors';
+import { WebPageView } from '../../components/WebPageView';
 import { useAdapters } from '../../hooks/useAdapters';
 import { OnlineButton } from '../Settings/OnlineButton';
 import { ProcessorState } from './ProcessorState';
-
-function Spinner() {
-  const { t } = useTranslation();
-  return (
-    <ActivityIndicator
-      aria-label={t('loading')}
-      size="large"
-      color={colors.goldOnLight}
-      style={styles.spinner}
-    />
-  );
-}
 
 /** The processor's own onboarding pages. */
 function ConnectPage({ onReturn, onRetry }) {
@@ -37,37 +26,16 @@ function ConnectPage({ onReturn, onRetry }) {
   const { WebPage } = useAdapters();
   const paddingBottom = useSafeAreaInsets().bottom;
   const { mutate, data: session, error } = useStartProcessorConnect();
-  const [pageStatus, setPageStatus] = useState('loading');
+  
 
   useEffect(() => mutate(), [mutate]);
 
-  if (error || pageStatus === 'failed') {
-    return (
-      <MessageState
-        icon="cloud-off-outline"
-        tone="error"
-        title={t('connect.failedTitle')}
-        message={error ? getErrorMessage(error) : t('connect.failedMessage')}
-        actionLabel={t('actions.retry')}
-        onAction={onRetry}
-      />
-    );
-  }
-  return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <View style={[styles.fill, { paddingBottom }]}>
-        {session && (
-          <WebPage
-            url={session.url}
-            returnUrl={session.returnUrl}
-            onReturn={onReturn}
-            onLoad={() => setPageStatus('loaded')}
-            onError={() => setPageStatus('failed')}
-          />
-        )}
-        {pageStatus === 'loading' && <Spinner />}
-      </View>
-    </KeyboardAvoidingView>
+  const renderFailure = message => (<ErrorState icon="cloud-off-outline" title={t('connect.failedTitle')} message={message} onRetry={onRetry} />);
+
+if (error) { return renderFailure(getErrorMessage(error)); }
+return (<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+{session ? <WebPageView Page={WebPage} url={session.url} returnUrl={session.returnUrl} onReturn={onReturn} renderFailure={() => renderFailure(t('connect.failedMessage'))} style={{ paddingBottom }} /> : <Spinner />}
+</KeyboardAvoidingView>
   );
 }
 
@@ -147,5 +115,5 @@ export function ProcessorConnectScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  spinner: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  
 });

@@ -3,18 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../api/account';
 import { usePayout, usePayoutEntries } from '../../api/payouts';
-import { AppText, Caption } from '../../components/AppText';
+import { Caption } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { BreakdownRow } from '../../components/BreakdownRow';
 import { Card } from '../../components/Card';
-import { ScreenHeader } from '../../components/Header';
+import { HeaderStatus, ScreenHeader } from '../../components/Header';
 import { HeroAmount } from '../../components/HeroAmount';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
-import { Screen, ScreenBody } from '../../components/Screen';
-import { QueryFallback, getVisibleData } from '../../components/StateViews';
+import { Screen } from '../../components/Screen';
+import { QueryFallbackScreen, getVisibleData } from '../../components/StateViews';
 import { StatusPill } from '../../components/StatusPill';
-import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { METHOD_ICONS } from '../../constants/payments';
 import { useDates } from '../../hooks/useDates';
@@ -93,12 +92,7 @@ export function PayoutDetailScreen({ navigation, route }) {
 
   if (!detail) {
     return (
-      <Screen>
-        <ScreenHeader title={t('detail.title')} />
-        <ScreenBody>
-          <QueryFallback query={detailQuery} />
-        </ScreenBody>
-      </Screen>
+      <QueryFallbackScreen title={t('detail.title')} query={detailQuery} />
     );
   }
   const { payout, totals } = detail;
@@ -109,15 +103,7 @@ export function PayoutDetailScreen({ navigation, route }) {
           amountMinor={payout.amountMinor}
           currency={payout.currency}
         />
-        <View style={styles.status}>
-          <StatusPill
-            title={t(`states.${payout.state}`)}
-            tone={PAYOUT_STATE_TONES[payout.state]}
-          />
-          <AppText variant="caption" color={colors.textOnDark}>
-            {describeArrival(payout, dates)}
-          </AppText>
-        </View>
+        <HeaderStatus pill={<StatusPill title={t(`states.${payout.state}`)} tone={PAYOUT_STATE_TONES[payout.state]} />}>{describeArrival(payout, dates)}</HeaderStatus>
       </ScreenHeader>
       <PagedList
         query={entriesQuery}
@@ -158,12 +144,6 @@ export function PayoutDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.smallGap,
-  },
+  
   summary: { paddingVertical: spacing.smallGap, gap: spacing.gap },
 });

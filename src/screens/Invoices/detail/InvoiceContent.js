@@ -1,7 +1,6 @@
 /** The cards that show what an invoice says. */
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { useAccount } from '../../../api/account';
 import { useShareAttachment } from '../../../api/invoices';
@@ -9,14 +8,11 @@ import { SectionLabel } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { BreakdownRow } from '../../../components/BreakdownRow';
 import { Card, RowGroup } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { AmountRows } from '../../../components/PaymentBreakdown';
 import { SettingRow } from '../../../components/SettingRow';
-import { showErrorToast } from '../../../components/Toast';
-import { colors } from '../../../constants/colors';
+import { ShareFileRow } from '../../../components/ShareFileRow';
 import { useDates } from '../../../hooks/useDates';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMoney } from '../../../hooks/useMoney';
 import { joinDetails } from '../../../utils/bidi';
 import { formatFileSize, getFileIcon, isTemplate } from '../invoiceText';
@@ -56,22 +52,13 @@ export function InvoiceAmounts({ invoice }) {
 }
 
 function AttachmentRow({ invoiceId, attachment }) {
-  const isOnline = useIsOnline();
-  const { mutate, isPending } = useShareAttachment(invoiceId);
+  const shareMutation = useShareAttachment(invoiceId);
   return (
-    <ListRow
+    <ShareFileRow
       icon={getFileIcon(attachment.mime)}
       title={joinDetails(attachment.fileName)}
       subtitle={formatFileSize(attachment.sizeBytes)}
-      trailing={
-        isPending ? (
-          <ActivityIndicator color={colors.goldOnLight} />
-        ) : (
-          <Icon name="share-variant-outline" color={colors.goldOnLight} />
-        )
-      }
-      disabled={isPending || !isOnline}
-      onPress={() => mutate(attachment, { onError: showErrorToast })}
+      file={attachment} shareMutation={shareMutation}
     />
   );
 }

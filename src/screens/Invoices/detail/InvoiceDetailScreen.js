@@ -1,22 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useInvoice } from '../../../api/invoices';
-import { Caption } from '../../../components/AppText';
 import { Banner, SetupBanner } from '../../../components/Banner';
-import { ScreenHeader } from '../../../components/Header';
+import { HeaderStatus } from '../../../components/Header';
 import { HeroAmount } from '../../../components/HeroAmount';
-import { IconButton } from '../../../components/IconButton';
-import { Screen, ScreenBody } from '../../../components/Screen';
-import { QueryContent, getVisibleData } from '../../../components/StateViews';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { getVisibleData } from '../../../components/StateViews';
 import { TaxDocumentRows } from '../../../components/TaxDocumentRows';
-import { colors } from '../../../constants/colors';
-import { spacing } from '../../../constants/layout';
 import { useDates } from '../../../hooks/useDates';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { isolateLeftToRight } from '../../../utils/bidi';
+import { DocumentDetailLayout } from '../../Documents/DocumentDetailLayout';
 import { NoteHistory } from '../../Notes/NoteHistory';
 import { InvoiceStatePill } from '../InvoiceStatePill';
 import { describeProgress, isPayable, isTemplate } from '../invoiceText';
@@ -43,14 +37,7 @@ function InvoiceSummary({ invoice }) {
         amountMinor={invoice.amountMinor}
         currency={invoice.currency}
       />
-      <View aria-live="polite" style={styles.state}>
-        <InvoiceStatePill invoice={invoice} />
-        <Caption color={colors.textOnDark}>
-          {invoice.paidAt
-            ? dates.formatDateTime(invoice.paidAt)
-            : describeProgress(invoice, dates)}
-        </Caption>
-      </View>
+      <HeaderStatus pill={<InvoiceStatePill invoice={invoice} />}>{invoice.paidAt ? dates.formatDateTime(invoice.paidAt) : describeProgress(invoice, dates)}</HeaderStatus>
     </>
   );
 }
@@ -71,19 +58,12 @@ function DeliveryFailureBanner({ invoice }) {
 }
 
 function InvoiceSections({ invoice }) {
-  const { t } = useTranslation('invoices');
-  const isOnline = useIsOnline();
+  
   const isClosed = invoice.state === 'paid' || invoice.state === 'void';
   return (
     <>
       {!isClosed && <SetupBanner />}
-      {!isClosed && !isOnline && (
-        <Banner
-          tone="info"
-          icon="cloud-off-outline"
-          message={t('detail.offline')}
-        />
-      )}
+      {!isClosed && <OfflineNotice />}
       <DeliveryFailureBanner invoice={invoice} />
       <RecipientRow invoice={invoice} />
       <SeriesCard invoice={invoice} />
@@ -100,50 +80,16 @@ function InvoiceSections({ invoice }) {
   );
 }
 
-export function InvoiceDetailScreen({ navigation, route }) {
+export function InvoiceDetailScreen({ route }) {
   const { t } = useTranslation('invoices');
   const isFocused = useIsFocused();
   const query = useInvoice(route.params.id, {
     refetchInterval: ({ state }) =>
       isFocused && state.data && isPayable(state.data) && POLL_INTERVAL_MS,
   });
-  useRefetchOnFocus(query.refetch);
+  
   const invoice = getVisibleData(query);
   const kind = t(invoice && isTemplate(invoice) ? 'series.title' : 'invoice');
 
-  return (
-    <Screen>
-      <ScreenHeader
-        title={invoice?.number ?? kind}
-        action={
-          invoice && (
-            <IconButton
-              icon="eye-outline"
-              label={t('detail.preview')}
-              onPress={() =>
-                navigation.navigate('PagePreview', { url: invoice.url })
-              }
-            />
-          )
-        }
-      >
-        {invoice && <InvoiceSummary invoice={invoice} />}
-      </ScreenHeader>
-      <ScreenBody onRefresh={query.refetch}>
-        <QueryContent query={query}>
-          {() => <InvoiceSections invoice={invoice} />}
-        </QueryContent>
-      </ScreenBody>
-      {invoice && <InvoiceFooter invoice={invoice} />}
-    </Screen>
-  );
+return (<DocumentDetailLayout title={invoice?.number ?? kind} query={query} renderSummary={() => <InvoiceSummary invoice={invoice} />} renderSections={() => <InvoiceSections invoice={invoice} />} renderFooter={() => <InvoiceFooter invoice={invoice} />} />);
 }
-
-const styles = StyleSheet.create({
-  state: {
-    marginTop: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.smallGap,
-  },
-});

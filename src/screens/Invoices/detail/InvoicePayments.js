@@ -1,25 +1,18 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTransactions } from '../../../api/transactions';
 import { SectionLabel } from '../../../components/AppText';
-import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
+import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { StaleDataBanner } from '../../../components/StateViews';
 import { TransactionRow } from '../../../components/TransactionRow';
-import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { useDocumentPayments } from '../../Documents/useDocumentPayments';
 
-const PAGE_SIZE = 5;
+
 
 /** Every attempt to pay `invoice` online. Empty until there is one. */
 export function InvoicePayments({ invoice }) {
   const { t } = useTranslation('invoices');
-  const query = useTransactions({ sourceId: invoice.id, limit: PAGE_SIZE });
-  const { refetch } = query;
-  useRefetchOnFocus(refetch);
-  useEffect(() => {
-    refetch({ cancelRefetch: false });
-  }, [invoice.state, refetch]);
+  const query = useDocumentPayments(invoice);
 
   if (!query.data?.length) {
     return <StaleDataBanner query={query} />;
@@ -35,14 +28,7 @@ export function InvoicePayments({ invoice }) {
             showsDate
           />
         ))}
-        {query.hasNextPage && (
-          <Button
-            variant="text"
-            title={t('detail.morePayments')}
-            isLoading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
+        {query.hasNextPage && <ShowMoreButton query={query} title={t('detail.morePayments')} />}
       </RowGroup>
     </>
   );

@@ -1,9 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SettingRow } from '../../../components/SettingRow';
-import { OptionSheet } from '../../../components/Sheet';
-import { useAdapters } from '../../../hooks/useAdapters';
+import { DateOptionsRow, OTHER_DATE } from '../../../components/DateRow';
 import { useDates } from '../../../hooks/useDates';
 import { getVisibleError } from '../../Documents/documentForm';
 import { isTemplate } from '../invoiceText';
@@ -15,15 +12,12 @@ import {
 } from './invoiceForm';
 
 const TERM_DAY_COUNTS = [0, 1, 7, 14, 30, 60];
-const OTHER_DATE = 'other';
+
 
 /** A row that offers `presets`, each `{date, title}`, and the platform's picker for other dates. */
-function DateRow({ date, presets, minimumDate, onChange, ...rowProps }) {
+function PresetDateRow({ date, presets, minimumDate, onChange, ...rowProps }) {
   const { t } = useTranslation('invoices');
-  const { DatePickerDialog } = useAdapters();
   const dates = useDates();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isPreset = presets.some(preset => preset.date === date);
   const options = [
     ...presets.map(preset => ({
@@ -39,35 +33,7 @@ function DateRow({ date, presets, minimumDate, onChange, ...rowProps }) {
   ];
 
   return (
-    <>
-      <SettingRow
-        value={dates.formatDate(date)}
-        onPress={() => setIsSheetOpen(true)}
-        {...rowProps}
-      />
-      <OptionSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={rowProps.title}
-        options={options}
-        value={isPreset ? date : OTHER_DATE}
-        onChange={value =>
-          value === OTHER_DATE ? setIsPickerOpen(true) : onChange(value)
-        }
-      />
-      {isPickerOpen && (
-        <DatePickerDialog
-          value={date}
-          minimumDate={minimumDate}
-          maximumDate={MAX_DATE}
-          onSelect={value => {
-            setIsPickerOpen(false);
-            onChange(value);
-          }}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+    <DateOptionsRow {...rowProps} value={dates.formatDate(date)} options={options} selectedOption={isPreset ? date : OTHER_DATE} onSelectOption={onChange} pickerProps={{ value: date, minimumDate, maximumDate: MAX_DATE, onSelect: onChange }} />
   );
 }
 
@@ -77,7 +43,7 @@ export function IssueDateRow({ form }) {
   const today = dates.getToday();
   const firstOfMonth = dates.format(today, 'YYYY-MM-[01]');
   return (
-    <DateRow
+    <PresetDateRow
       icon="calendar-outline"
       title={t(isTemplate(form.values) ? 'dates.firstIssue' : 'dates.issue')}
       date={form.values.issueDate}
@@ -104,7 +70,7 @@ export function DueDateRow({ form }) {
   const describeTerm = count =>
     count === 0 ? t('dates.onReceipt') : t('dates.term', { count });
   return (
-    <DateRow
+    <PresetDateRow
       icon="calendar-clock-outline"
       title={t('dates.due')}
       hint={describeTerm(countTermDays(form.values, dates))}

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../api/account';
 import { useInvoice } from '../../../api/invoices';
-import { Banner, SetupBanner } from '../../../components/Banner';
+import { SetupBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { ScreenHeader } from '../../../components/Header';
+import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen, ScreenBody } from '../../../components/Screen';
 import { MessageState, QueryFallback } from '../../../components/StateViews';
 import { spacing } from '../../../constants/layout';
@@ -15,6 +15,7 @@ import { DraftBanner, useDeleteDraft, useOpenedDraft } from '../../../drafts';
 import { useDates } from '../../../hooks/useDates';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { TotalFooter } from '../../Documents/TotalFooter';
+import { useInitialValues } from '../../Documents/useInitialValues';
 import { isTemplate } from '../invoiceText';
 import { AttachmentsField } from './AttachmentsField';
 import { InvoiceFields } from './InvoiceFields';
@@ -53,13 +54,7 @@ function InvoiceForm({ title, initialValues, id, draftId }) {
       <ScreenBody>
         <SetupBanner />
         <DraftBanner draftId={draftId} />
-        {!isOnline && (
-          <Banner
-            tone="info"
-            icon="cloud-off-outline"
-            message={t(isOnServer ? 'editor.offlineSaved' : 'editor.offline')}
-          />
-        )}
+        <OfflineNotice message={isOnServer ? undefined : t('editor.offline')} />
         <View style={[styles.fields, form.isSubmitting && styles.locked]}>
           <InvoiceFields form={form}>
             <AttachmentsField
@@ -99,37 +94,18 @@ export function InvoiceEditorScreen({ route }) {
   const { t } = useTranslation('invoices');
   const account = useAccount();
   const dates = useDates();
-  const isOnline = useIsOnline();
   const draft = useOpenedDraft(draftId);
   const sourceId = id ?? duplicateOfId;
   const sourceQuery = useInvoice(sourceId, { enabled: Boolean(sourceId) });
   const title = t(id || draft ? 'editor.editTitle' : 'editor.newTitle');
 
-  function buildInitialValues() {
-    if (draft) {
-      return pickInvoiceValues({ ...draft.body, ...draft.editorState });
-    }
-    if (!sourceId) {
-      return buildEmptyInvoice(account, dates, customer);
-    }
-    // Saving replaces every field, so a cached copy is used only when no newer one is coming.
-    const invoice = sourceQuery.data;
-    if (!invoice || (isOnline && sourceQuery.isFetching)) {
-      return null;
-    }
-    return id
-      ? pickInvoiceValues(invoice)
-      : buildDuplicateValues(invoice, dates);
-  }
+  const initialValues = useInitialValues(sourceQuery, invoice => {
+if (draft) { return pickInvoiceValues({ ...draft.body, ...draft.editorState }); }
+if (!invoice) { return buildEmptyInvoice(account, dates, customer); }
+return id ? pickInvoiceValues(invoice) : buildDuplicateValues(invoice, dates);
+});
 
-  // Set once, so that a later refetch of the source does not touch the form.
-  const [initialValues, setInitialValues] = useState(buildInitialValues);
-  const loadedValues = initialValues ?? buildInitialValues();
-  if (loadedValues !== initialValues) {
-    setInitialValues(loadedValues);
-  }
-
-  if (initialValues && account.can('invoices')) {
+if (initialValues && account.can('invoices')) {
     return (
       <InvoiceForm
         title={title}

@@ -5,10 +5,10 @@ import { SectionLabel } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
+import { DateRow } from '../../../components/DateRow';
 import { SettingRow } from '../../../components/SettingRow';
 import { Sheet } from '../../../components/Sheet';
 import { TextField, inputKinds } from '../../../components/TextField';
-import { useAdapters } from '../../../hooks/useAdapters';
 import { useDates } from '../../../hooks/useDates';
 import { parseAmount } from '../../../utils/money';
 import { getVisibleError } from '../../Documents/documentForm';
@@ -25,37 +25,6 @@ function getEndType(values) {
     return 'date';
   }
   return values.recurrenceCount || !isTemplate(values) ? 'count' : 'never';
-}
-
-function EndDateField({ date, minimumDate, onChange }) {
-  const { t } = useTranslation('invoices');
-  const { DatePickerDialog } = useAdapters();
-  const { formatDate } = useDates();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  return (
-    <>
-      <RowGroup>
-        <SettingRow
-          icon="calendar-end-outline"
-          title={t('repeat.endDate')}
-          value={formatDate(date)}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </RowGroup>
-      {isPickerOpen && (
-        <DatePickerDialog
-          value={date}
-          minimumDate={minimumDate}
-          maximumDate={MAX_DATE}
-          onSelect={value => {
-            setIsPickerOpen(false);
-            onChange(value);
-          }}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
-  );
 }
 
 function RecurrenceForm({ values, onApply }) {
@@ -115,11 +84,7 @@ function RecurrenceForm({ values, onApply }) {
             />
           )}
           {endType === 'date' && (
-            <EndDateField
-              date={endDate}
-              minimumDate={issueDate}
-              onChange={setEndDate}
-            />
+            <RowGroup><DateRow icon="calendar-end-outline" title={t('repeat.endDate')} date={endDate} minimumDate={issueDate} maximumDate={MAX_DATE} onChange={setEndDate} /></RowGroup>
           )}
           {isValid && <ComingDates schedule={{ issueDate, ...series }} />}
         </>
