@@ -8,7 +8,7 @@ export function RecoveryView({ resetErrorBoundary }) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <ErrorState 
+      <ErrorState
         title={t('recovery.title')}
         message={t('recovery.message')}
         actionLabel={t('recovery.action')}

@@ -13,7 +13,13 @@ export function ShareFileRow({ file, shareMutation, ...rowProps }) {
   return (
     <ListRow
       {...rowProps}
-      trailing={isPending ? (<ActivityIndicator color={colors.goldOnLight} />) : (<Icon name="share-variant-outline" color={colors.goldOnLight} />)}
+      trailing={
+        isPending ? (
+          <ActivityIndicator color={colors.goldOnLight} />
+        ) : (
+          <Icon name="share-variant-outline" color={colors.goldOnLight} />
+        )
+      }
       disabled={isPending || !isOnline}
       onPress={() => mutate(file, { onError: showErrorToast })}
     />

@@ -1,4 +1,3 @@
-
 import { useShareTaxDocument, useTaxDocuments } from '../api/taxDocuments';
 import { useDates } from '../hooks/useDates';
 import { joinDetails } from '../utils/bidi';
@@ -14,7 +13,8 @@ function TaxDocumentRow({ document }) {
       icon="file-pdf-box"
       title={document.title}
       subtitle={joinDetails(document.number, formatDate(document.createdAt))}
-      file={document} shareMutation={shareMutation}
+      file={document}
+      shareMutation={shareMutation}
     />
   );
 }

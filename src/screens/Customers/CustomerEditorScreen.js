@@ -6,6 +6,8 @@ import { useDeleteCustomer } from '../../api/customers';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
+import { ContactFields } from '../../components/Customers/ContactFields';
+import { useCustomerForm } from '../../components/Customers/useCustomerForm';
 import { ScreenHeader } from '../../components/Header';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
@@ -14,8 +16,6 @@ import { FormField } from '../../components/TextField';
 import { showErrorToast, showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { ContactFields } from './ContactFields';
-import { useCustomerForm } from './useCustomerForm';
 
 function TaxFields({ form }) {
   const { t } = useTranslation('customers');

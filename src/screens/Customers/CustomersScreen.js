@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../api/account';
 import { useCustomers } from '../../api/customers';
 import { Button } from '../../components/Button';
+import { CustomerRow } from '../../components/Customers/CustomerRow';
+import { prefillCustomer } from '../../components/Customers/prefillCustomer';
 import { TabHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
@@ -11,8 +13,6 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { MessageState } from '../../components/StateViews';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { CustomerRow } from './CustomerRow';
-import { prefillCustomer } from './prefillCustomer';
 
 export function CustomersScreen({ navigation }) {
   const { t } = useTranslation('customers');

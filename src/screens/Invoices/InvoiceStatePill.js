@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusPill } from '../../components/StatusPill';
 import { PAYABLE_STATE_TONES } from '../../constants/payments';
-import { isTemplate } from './invoiceText';
+import { isTemplate } from '../../utils/invoiceText';
 
 /** The state of an invoice. A started series reads "Active" or "Ended", as it is never paid. */
 export function InvoiceStatePill({ invoice }) {

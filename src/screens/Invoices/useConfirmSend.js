@@ -4,7 +4,7 @@ import { useConfirm } from '../../components/ConfirmDialog';
 import { useDates } from '../../hooks/useDates';
 import { useMoney } from '../../hooks/useMoney';
 import { isolateLeftToRight } from '../../utils/bidi';
-import { isTemplate } from './invoiceText';
+import { isTemplate } from '../../utils/invoiceText';
 
 function getMessageKey(invoice, today) {
   if (!isTemplate(invoice)) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { DateOptionsRow, OTHER_DATE } from '../../components/DateRow';
+import { getVisibleError } from '../../components/Documents/documentForm';
 import { useDates } from '../../hooks/useDates';
-import { getVisibleError } from '../Documents/documentForm';
 
 const HOUR_MS = 60 * 60 * 1000;
 const MAX_LIFETIME_YEARS = 10;

@@ -6,21 +6,21 @@ import { AppText } from '../../components/AppText';
 import { Banner, SetupBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { DocumentDetailLayout } from '../../components/Documents/DocumentDetailLayout';
 import { HeaderStatus } from '../../components/Header';
 import { HeroAmount } from '../../components/HeroAmount';
+import { NoteHistory } from '../../components/Notes/NoteHistory';
 import { ScreenFooter } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
 import { showToast } from '../../components/Toast';
 import { colors } from '../../constants/colors';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { DocumentDetailLayout } from '../Documents/DocumentDetailLayout';
-import { NoteHistory } from '../Notes/NoteHistory';
+import { usePayableActions } from '../../hooks/usePayableActions';
 import { LinkAmounts, LinkFacts } from './LinkFacts';
 import { LinkPayments } from './LinkPayments';
 import { LinkQrCard } from './LinkQrCard';
 import { PayableStatePill } from './PayableRow';
-import { usePayableActions } from './usePayableActions';
 
 // A customer may be paying the QR code that is on this screen.
 const POLL_INTERVAL_MS = 4000;

@@ -10,6 +10,8 @@ import {
 } from '../../api/links';
 import { SetupBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { TotalFooter } from '../../components/Documents/TotalFooter';
+import { useInitialValues } from '../../components/Documents/useInitialValues';
 import { ScreenHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { OfflineNotice } from '../../components/OfflineNotice';
@@ -25,8 +27,7 @@ import {
 import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { TotalFooter } from '../Documents/TotalFooter';
-import { useInitialValues } from '../Documents/useInitialValues';
+import { usePayableActions } from '../../hooks/usePayableActions';
 import { LinkFields } from './LinkFields';
 import {
   buildDuplicateValues,
@@ -35,7 +36,6 @@ import {
   pickLinkFields,
   pickLinkValues,
 } from './linkForm';
-import { usePayableActions } from './usePayableActions';
 
 /** Returns whether `form` is valid. A field's own error may be off screen, so it is also a toast. */
 async function validateWithToast(form) {

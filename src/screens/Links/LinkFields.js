@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../api/account';
 import { RowGroup } from '../../components/Card';
-import { FormField } from '../../components/TextField';
-import { spacing } from '../../constants/layout';
-import { CurrencyButton } from '../Documents/CurrencyButton';
+import { CurrencyButton } from '../../components/Documents/CurrencyButton';
 import {
   CustomerNoteRow,
   DiscountRow,
@@ -14,9 +12,11 @@ import {
   StoreRow,
   TaxRow,
   TipsRow,
-} from '../Documents/DocumentRows';
-import { ItemsCard } from '../Documents/ItemsCard';
-import { NoteRow } from '../Documents/NoteRow';
+} from '../../components/Documents/DocumentRows';
+import { ItemsCard } from '../../components/Documents/ItemsCard';
+import { NoteRow } from '../../components/Documents/NoteRow';
+import { FormField } from '../../components/TextField';
+import { spacing } from '../../constants/layout';
 import { ExpiryRow } from './ExpiryRow';
 
 /** The inputs of a Formik `form` with LinkValues. A saved link's notes are on its detail screen. */

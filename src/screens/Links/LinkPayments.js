@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Caption } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
+import { useDocumentPayments } from '../../components/Documents/useDocumentPayments';
 import { ListRow } from '../../components/ListRow';
 import { SettingRow } from '../../components/SettingRow';
 import { ShowMoreButton } from '../../components/ShowMoreButton';
@@ -10,7 +11,6 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { TransactionRow } from '../../components/TransactionRow';
 import { spacing } from '../../constants/layout';
 import { useMoney } from '../../hooks/useMoney';
-import { useDocumentPayments } from '../Documents/useDocumentPayments';
 
 function TotalsRow({ link }) {
   const { t } = useTranslation('links');

@@ -13,11 +13,11 @@ import { MessageState, NoResultsState } from '../../components/StateViews';
 import { useDeleteDraft, useDrafts } from '../../drafts';
 import { useDates } from '../../hooks/useDates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { usePayableActions } from '../../hooks/usePayableActions';
 import { InvoiceTotals } from '../Invoices/InvoiceTotals';
 import { CreateSheet } from './CreateSheet';
 import { ListFilters, NO_FILTERS } from './ListFilters';
 import { DraftRow, PayableRow } from './PayableRow';
-import { usePayableActions } from './usePayableActions';
 
 const EDITOR_NAMES = { link: 'LinkEditor', invoice: 'InvoiceEditor' };
 

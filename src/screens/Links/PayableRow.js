@@ -6,12 +6,12 @@ import { PAYABLE_STATE_TONES } from '../../constants/payments';
 import { useDates } from '../../hooks/useDates';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMoney } from '../../hooks/useMoney';
+import { canShare, canVoid } from '../../hooks/usePayableActions';
+import { describeInvoice, isTemplate } from '../../utils/invoiceText';
 import { calculateTotals } from '../../utils/totals';
 import { InvoiceStatePill } from '../Invoices/InvoiceStatePill';
-import { describeInvoice, isTemplate } from '../Invoices/invoiceText';
 import { describeLink, getPayableName } from './linkText';
 import { SwipeRow } from './SwipeRow';
-import { canShare, canVoid } from './usePayableActions';
 
 export function PayableStatePill({ state }) {
   const { t } = useTranslation();

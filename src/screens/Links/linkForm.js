@@ -1,15 +1,15 @@
 /**
- * @typedef {import('../Documents/documentForm').DocumentValues & {title: string, singleUse: boolean, expiresAt: ?string, internalNote: string}} LinkValues
+ * @typedef {import('../../components/Documents/documentForm').DocumentValues & {title: string, singleUse: boolean, expiresAt: ?string, internalNote: string}} LinkValues
  */
 import * as yup from 'yup';
 
-import i18n from '../../i18n';
-import { noteRule, optionalNameRule } from '../../utils/validation';
 import {
   buildEmptyDocument,
   documentRules,
   pickDocumentValues,
-} from '../Documents/documentForm';
+} from '../../components/Documents/documentForm';
+import i18n from '../../i18n';
+import { noteRule, optionalNameRule } from '../../utils/validation';
 
 const hasPassed = timestamp =>
   Boolean(timestamp) && Date.parse(timestamp) <= Date.now();

@@ -4,12 +4,12 @@ import { useAccount } from '../../api/account';
 import { Caption, SectionLabel } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { LogoField } from '../../components/LogoField';
 import { OptionRow } from '../../components/SettingRow';
 import { FormField } from '../../components/TextField';
+import { COUNTRIES } from '../../constants/countries';
+import { useAccountActions } from '../../hooks/useAccountActions';
 import { isolateLeftToRight } from '../../utils/bidi';
-import { COUNTRIES } from '../Settings/countries';
-import { LogoField } from '../Settings/LogoField';
-import { useAccountActions } from '../Settings/useAccountActions';
 
 export function BusinessStep({ form }) {
   const { t } = useTranslation('settings');

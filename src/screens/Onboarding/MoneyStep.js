@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { OptionRow } from '../../components/SettingRow';
-import { formatPercentage } from '../../utils/money';
 import {
   FxFeeNotice,
   SettlementCurrencyRow,
   TaxNumberField,
-} from '../Settings/businessFields';
-import { COUNTRIES } from '../Settings/countries';
+} from '../../components/businessFields';
+import { RowGroup } from '../../components/Card';
+import { OptionRow } from '../../components/SettingRow';
+import { COUNTRIES } from '../../constants/countries';
+import { formatPercentage } from '../../utils/money';
 
 export function MoneyStep({ form }) {
   const { t } = useTranslation('onboarding');

@@ -5,12 +5,12 @@ import * as yup from 'yup';
 
 import { useCreateMerchant } from '../../api/merchant';
 import { Button } from '../../components/Button';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { getErrorMessage, showToast } from '../../components/Toast';
+import { COUNTRIES } from '../../constants/countries';
 import { useApiForm } from '../../hooks/useApiForm';
 import { nameRule, optionalNameRule } from '../../utils/validation';
-import { COUNTRIES } from '../Settings/countries';
-import { OnlineButton } from '../Settings/OnlineButton';
 import { BusinessStep } from './BusinessStep';
 import { MoneyStep } from './MoneyStep';
 import { OnboardingHeader } from './OnboardingHeader';

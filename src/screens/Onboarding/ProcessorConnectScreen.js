@@ -11,13 +11,13 @@ import {
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { ErrorState, QueryFallback } from '../../components/StateViews';
 import { getErrorMessage, showToast } from '../../components/Toast';
 import { WebPageView } from '../../components/WebPageView';
 import { useAdapters } from '../../hooks/useAdapters';
-import { OnlineButton } from '../Settings/OnlineButton';
 import { ProcessorState } from './ProcessorState';
 
 /** The processor's own onboarding pages. */
@@ -26,16 +26,36 @@ function ConnectPage({ onReturn, onRetry }) {
   const { WebPage } = useAdapters();
   const paddingBottom = useSafeAreaInsets().bottom;
   const { mutate, data: session, error } = useStartProcessorConnect();
-  
 
   useEffect(() => mutate(), [mutate]);
 
-  const renderFailure = message => (<ErrorState icon="cloud-off-outline" title={t('connect.failedTitle')} message={message} onRetry={onRetry} />);
+  const renderFailure = message => (
+    <ErrorState
+      icon="cloud-off-outline"
+      title={t('connect.failedTitle')}
+      message={message}
+      onRetry={onRetry}
+    />
+  );
 
-if (error) { return renderFailure(getErrorMessage(error)); }
-return (<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-{session ? <WebPageView Page={WebPage} url={session.url} returnUrl={session.returnUrl} onReturn={onReturn} renderFailure={() => renderFailure(t('connect.failedMessage'))} style={{ paddingBottom }} /> : <Spinner />}
-</KeyboardAvoidingView>
+  if (error) {
+    return renderFailure(getErrorMessage(error));
+  }
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      {session ? (
+        <WebPageView
+          Page={WebPage}
+          url={session.url}
+          returnUrl={session.returnUrl}
+          onReturn={onReturn}
+          renderFailure={() => renderFailure(t('connect.failedMessage'))}
+          style={{ paddingBottom }}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
@@ -115,5 +135,4 @@ export function ProcessorConnectScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  
 });

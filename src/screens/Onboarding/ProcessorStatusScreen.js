@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../api/account';
 import { useProcessorStatus } from '../../api/merchant';
 import { ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { StaleDataBanner } from '../../components/StateViews';
-import { OnlineButton } from '../Settings/OnlineButton';
 import { ProcessorState } from './ProcessorState';
 
 export function ProcessorStatusScreen({ navigation }) {

@@ -11,15 +11,15 @@ import {
 import { SectionLabel } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
 import { ChipGroup } from '../../components/Chip';
+import { CodeConfirmation } from '../../components/CodeConfirmation';
 import { ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { FormField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { nameRule } from '../../utils/validation';
-import { CodeConfirmation } from '../Settings/CodeConfirmation';
-import { OnlineButton } from '../Settings/OnlineButton';
 import { BankAccountRow } from './BankAccountRow';
 
 const FIELDS_BY_FORMAT = {

@@ -6,11 +6,11 @@ import { SectionLabel } from '../../components/AppText';
 import { SetupBanner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
 import { SkeletonRows } from '../../components/Skeleton';
 import { MessageState, QueryContent } from '../../components/StateViews';
-import { OnlineButton } from '../Settings/OnlineButton';
 import { BankAccountRow } from './BankAccountRow';
 
 function BankAccountDetails({ account }) {

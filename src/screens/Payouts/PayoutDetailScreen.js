@@ -12,7 +12,10 @@ import { HeroAmount } from '../../components/HeroAmount';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { QueryFallbackScreen, getVisibleData } from '../../components/StateViews';
+import {
+  QueryFallbackScreen,
+  getVisibleData,
+} from '../../components/StateViews';
 import { StatusPill } from '../../components/StatusPill';
 import { spacing } from '../../constants/layout';
 import { METHOD_ICONS } from '../../constants/payments';
@@ -103,7 +106,16 @@ export function PayoutDetailScreen({ navigation, route }) {
           amountMinor={payout.amountMinor}
           currency={payout.currency}
         />
-        <HeaderStatus pill={<StatusPill title={t(`states.${payout.state}`)} tone={PAYOUT_STATE_TONES[payout.state]} />}>{describeArrival(payout, dates)}</HeaderStatus>
+        <HeaderStatus
+          pill={
+            <StatusPill
+              title={t(`states.${payout.state}`)}
+              tone={PAYOUT_STATE_TONES[payout.state]}
+            />
+          }
+        >
+          {describeArrival(payout, dates)}
+        </HeaderStatus>
       </ScreenHeader>
       <PagedList
         query={entriesQuery}
@@ -144,6 +156,5 @@ export function PayoutDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  
   summary: { paddingVertical: spacing.smallGap, gap: spacing.gap },
 });

@@ -7,6 +7,7 @@ import { SectionLabel } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { Icon } from '../../components/Icon';
+import { LogoField } from '../../components/LogoField';
 import { FormField } from '../../components/TextField';
 import { getErrorMessage, showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
@@ -18,7 +19,6 @@ import {
   parseColor,
 } from './brandColors';
 import { CheckoutPreview } from './CheckoutPreview';
-import { LogoField } from './LogoField';
 import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
 
 function ColorSwatches({ value, onChange }) {

@@ -4,15 +4,15 @@ import * as yup from 'yup';
 import { useAccount } from '../../api/account';
 import { useSettlementCurrency } from '../../api/merchant';
 import { Caption } from '../../components/AppText';
-import { RowGroup } from '../../components/Card';
-import { SettingRow } from '../../components/SettingRow';
-import { FormField } from '../../components/TextField';
-import { nameRule } from '../../utils/validation';
 import {
   FxFeeNotice,
   SettlementCurrencyRow,
   TaxNumberField,
-} from './businessFields';
+} from '../../components/businessFields';
+import { RowGroup } from '../../components/Card';
+import { SettingRow } from '../../components/SettingRow';
+import { FormField } from '../../components/TextField';
+import { nameRule } from '../../utils/validation';
 import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
 
 const validationSchema = yup.object({ name: nameRule });

@@ -7,9 +7,9 @@ import { Banner } from '../../components/Banner';
 import { ChipGroup } from '../../components/Chip';
 import { FormField, inputKinds } from '../../components/TextField';
 import { colors } from '../../constants/colors';
+import { COUNTRIES } from '../../constants/countries';
 import { formatPercentage, parsePercentage } from '../../utils/money';
 import { percentageRule } from '../../utils/validation';
-import { COUNTRIES } from './countries';
 import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
 
 const validationSchema = yup.object({ defaultTaxPct: percentageRule });

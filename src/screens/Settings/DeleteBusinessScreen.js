@@ -9,17 +9,17 @@ import { AppText, Caption, SectionLabel } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card, RowGroup } from '../../components/Card';
+import { CodeConfirmation } from '../../components/CodeConfirmation';
 import { ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
 import { SkeletonRows } from '../../components/Skeleton';
 import { QueryContent } from '../../components/StateViews';
 import { showErrorToast, showToast } from '../../components/Toast';
+import { useEraseLocalData } from '../../hooks/useAccountActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { CodeConfirmation } from './CodeConfirmation';
-import { OnlineButton } from './OnlineButton';
-import { useEraseLocalData } from './useAccountActions';
 
 const BLOCKER_ICONS = {
   pendingPaymentCount: 'timer-sand',

@@ -4,17 +4,17 @@ import { useAccount } from '../../api/account';
 import { useFeeSchedule } from '../../api/merchant';
 import { AppText, SectionLabel } from '../../components/AppText';
 import { BreakdownRow } from '../../components/BreakdownRow';
+import { FxFeeNotice } from '../../components/businessFields';
 import { Card, Divider, RowGroup } from '../../components/Card';
 import { ScreenHeader } from '../../components/Header';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
 import { QueryContent } from '../../components/StateViews';
 import { colors } from '../../constants/colors';
+import { COUNTRIES } from '../../constants/countries';
 import { useMoney } from '../../hooks/useMoney';
 import { isolateLeftToRight } from '../../utils/bidi';
 import { formatPercentage } from '../../utils/money';
-import { FxFeeNotice } from './businessFields';
-import { COUNTRIES } from './countries';
 
 function FeeSchedule({ schedule: { feePct, fxFeePct, fixedFees } }) {
   const { t } = useTranslation('settings');

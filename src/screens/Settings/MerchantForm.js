@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateMerchant } from '../../api/merchant';
 import { ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { OnlineButton } from './OnlineButton';
 
 /** A form that sends `buildChanges(values)` to `PATCH /merchant`, then leaves the screen. */
 export function useMerchantForm({

@@ -7,12 +7,12 @@ import { RowGroup } from '../../components/Card';
 import { TabHeader } from '../../components/Header';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SettingRow } from '../../components/SettingRow';
+import { useAccountActions } from '../../hooks/useAccountActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { formatPercentage } from '../../utils/money';
 import { BusinessCard } from './BusinessCard';
 import { LanguageRow, NameRow } from './ProfileRows';
-import { useAccountActions } from './useAccountActions';
 
 /** A row without `permission` is for every role. */
 function listSections(t, merchant) {

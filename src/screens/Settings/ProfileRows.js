@@ -4,6 +4,7 @@ import * as yup from 'yup';
 
 import { useAccount } from '../../api/account';
 import { useUpdateProfile } from '../../api/merchant';
+import { OnlineButton } from '../../components/OnlineButton';
 import { SettingRow } from '../../components/SettingRow';
 import { OptionSheet, Sheet } from '../../components/Sheet';
 import { FormField } from '../../components/TextField';
@@ -11,7 +12,6 @@ import { showToast } from '../../components/Toast';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useApiForm } from '../../hooks/useApiForm';
 import { nameRule } from '../../utils/validation';
-import { OnlineButton } from './OnlineButton';
 
 const LANGUAGES = ['en', 'ar'];
 const validationSchema = yup.object({ name: nameRule });

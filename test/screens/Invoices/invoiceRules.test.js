@@ -5,8 +5,8 @@ import {
   buildInvoiceBody,
   changeIssueDate,
 } from '../../../src/screens/Invoices/editor/invoiceForm';
-import { describeInvoice } from '../../../src/screens/Invoices/invoiceText';
 import { createDateFormatter } from '../../../src/utils/dates';
+import { describeInvoice } from '../../../src/utils/invoiceText';
 import { OWNER_ACCOUNT } from '../../support/renderWithProviders';
 
 const dates = createDateFormatter(240);

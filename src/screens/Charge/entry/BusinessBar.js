@@ -8,12 +8,12 @@ import { AppText, Caption } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { SkeletonBlock } from '../../../components/Skeleton';
+import { StoreSheet } from '../../../components/StoreSheet';
 import { Touchable } from '../../../components/Touchable';
 import { colors } from '../../../constants/colors';
 import { sizes, spacing } from '../../../constants/layout';
 import { useMoney } from '../../../hooks/useMoney';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
-import { StoreSheet } from '../../Team/StoreSheet';
 
 function TodayTotal({ storeId }) {
   const { t } = useTranslation('charge');

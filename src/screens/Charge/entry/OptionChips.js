@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
+import { CustomerSheet } from '../../../components/Customers/CustomerSheet';
+import { TaxSheet } from '../../../components/Documents/TaxSheet';
 import { isRtl, spacing } from '../../../constants/layout';
 import { formatPercentage } from '../../../utils/money';
-import { CustomerSheet } from '../../Customers/CustomerSheet';
-import { TaxSheet } from '../../Documents/TaxSheet';
 import { useFormTaxPct, useFormValue } from './chargeForm';
 import { NoteSheet } from './NoteSheet';
 import { TipSheet } from './TipSheet';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { AddNoteSheet } from '../../../components/Notes/AddNoteSheet';
 import { PaymentBreakdown } from '../../../components/PaymentBreakdown';
+import { SendReceiptButton } from '../../../components/Receipts/SendReceiptButton';
 import { useDates } from '../../../hooks/useDates';
 import { joinDetails } from '../../../utils/bidi';
 import { describeCard } from '../../../utils/paymentText';
-import { AddNoteSheet } from '../../Notes/AddNoteSheet';
-import { SendReceiptButton } from '../../Receipts/SendReceiptButton';
 import { isCardMethod } from '../tracking/paymentStatus';
 import { CheckMark } from './CheckMark';
 import { PayoutCard } from './PayoutCard';

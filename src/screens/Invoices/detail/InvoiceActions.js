@@ -8,8 +8,8 @@ import { RowGroup } from '../../../components/Card';
 import { ScreenFooter } from '../../../components/Screen';
 import { SettingRow } from '../../../components/SettingRow';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { usePayableActions } from '../../Links/usePayableActions';
-import { isPayable, isTemplate } from '../invoiceText';
+import { usePayableActions } from '../../../hooks/usePayableActions';
+import { isPayable, isTemplate } from '../../../utils/invoiceText';
 import { MarkPaidSheet } from './MarkPaidSheet';
 import { useInvoiceActions } from './useInvoiceActions';
 

@@ -15,7 +15,11 @@ import { ShareFileRow } from '../../../components/ShareFileRow';
 import { useDates } from '../../../hooks/useDates';
 import { useMoney } from '../../../hooks/useMoney';
 import { joinDetails } from '../../../utils/bidi';
-import { formatFileSize, getFileIcon, isTemplate } from '../invoiceText';
+import {
+  formatFileSize,
+  getFileIcon,
+  isTemplate,
+} from '../../../utils/invoiceText';
 
 export function RecipientRow({ invoice }) {
   const { t } = useTranslation('invoices');
@@ -58,7 +62,8 @@ function AttachmentRow({ invoiceId, attachment }) {
       icon={getFileIcon(attachment.mime)}
       title={joinDetails(attachment.fileName)}
       subtitle={formatFileSize(attachment.sizeBytes)}
-      file={attachment} shareMutation={shareMutation}
+      file={attachment}
+      shareMutation={shareMutation}
     />
   );
 }

@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { useInvoice } from '../../../api/invoices';
 import { Banner, SetupBanner } from '../../../components/Banner';
+import { DocumentDetailLayout } from '../../../components/Documents/DocumentDetailLayout';
 import { HeaderStatus } from '../../../components/Header';
 import { HeroAmount } from '../../../components/HeroAmount';
+import { NoteHistory } from '../../../components/Notes/NoteHistory';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { getVisibleData } from '../../../components/StateViews';
 import { TaxDocumentRows } from '../../../components/TaxDocumentRows';
 import { useDates } from '../../../hooks/useDates';
 import { isolateLeftToRight } from '../../../utils/bidi';
-import { DocumentDetailLayout } from '../../Documents/DocumentDetailLayout';
-import { NoteHistory } from '../../Notes/NoteHistory';
+import {
+  describeProgress,
+  isPayable,
+  isTemplate,
+} from '../../../utils/invoiceText';
 import { InvoiceStatePill } from '../InvoiceStatePill';
-import { describeProgress, isPayable, isTemplate } from '../invoiceText';
 import { InvoiceActionRows, InvoiceFooter } from './InvoiceActions';
 import {
   AttachmentList,
@@ -37,7 +41,11 @@ function InvoiceSummary({ invoice }) {
         amountMinor={invoice.amountMinor}
         currency={invoice.currency}
       />
-      <HeaderStatus pill={<InvoiceStatePill invoice={invoice} />}>{invoice.paidAt ? dates.formatDateTime(invoice.paidAt) : describeProgress(invoice, dates)}</HeaderStatus>
+      <HeaderStatus pill={<InvoiceStatePill invoice={invoice} />}>
+        {invoice.paidAt
+          ? dates.formatDateTime(invoice.paidAt)
+          : describeProgress(invoice, dates)}
+      </HeaderStatus>
     </>
   );
 }
@@ -58,7 +66,6 @@ function DeliveryFailureBanner({ invoice }) {
 }
 
 function InvoiceSections({ invoice }) {
-  
   const isClosed = invoice.state === 'paid' || invoice.state === 'void';
   return (
     <>
@@ -87,9 +94,17 @@ export function InvoiceDetailScreen({ route }) {
     refetchInterval: ({ state }) =>
       isFocused && state.data && isPayable(state.data) && POLL_INTERVAL_MS,
   });
-  
+
   const invoice = getVisibleData(query);
   const kind = t(invoice && isTemplate(invoice) ? 'series.title' : 'invoice');
 
-return (<DocumentDetailLayout title={invoice?.number ?? kind} query={query} renderSummary={() => <InvoiceSummary invoice={invoice} />} renderSections={() => <InvoiceSections invoice={invoice} />} renderFooter={() => <InvoiceFooter invoice={invoice} />} />);
+  return (
+    <DocumentDetailLayout
+      title={invoice?.number ?? kind}
+      query={query}
+      renderSummary={() => <InvoiceSummary invoice={invoice} />}
+      renderSections={() => <InvoiceSections invoice={invoice} />}
+      renderFooter={() => <InvoiceFooter invoice={invoice} />}
+    />
+  );
 }

@@ -2,12 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SectionLabel } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
+import { useDocumentPayments } from '../../../components/Documents/useDocumentPayments';
 import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { StaleDataBanner } from '../../../components/StateViews';
 import { TransactionRow } from '../../../components/TransactionRow';
-import { useDocumentPayments } from '../../Documents/useDocumentPayments';
-
-
 
 /** Every attempt to pay `invoice` online. Empty until there is one. */
 export function InvoicePayments({ invoice }) {
@@ -28,7 +26,9 @@ export function InvoicePayments({ invoice }) {
             showsDate
           />
         ))}
-        {query.hasNextPage && <ShowMoreButton query={query} title={t('detail.morePayments')} />}
+        {query.hasNextPage && (
+          <ShowMoreButton query={query} title={t('detail.morePayments')} />
+        )}
       </RowGroup>
     </>
   );

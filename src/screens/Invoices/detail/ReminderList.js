@@ -5,7 +5,7 @@ import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { StatusPill } from '../../../components/StatusPill';
 import { useDates } from '../../../hooks/useDates';
-import { describeReminderOffset } from '../invoiceText';
+import { describeReminderOffset } from '../../../utils/invoiceText';
 
 const STATUS_STYLES = {
   scheduled: { icon: 'bell-outline', tone: 'info' },

@@ -7,8 +7,12 @@ import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { useDates } from '../../../hooks/useDates';
 import { useMoney } from '../../../hooks/useMoney';
+import {
+  describePeriod,
+  describeRecurrence,
+  isTemplate,
+} from '../../../utils/invoiceText';
 import { InvoiceStatePill } from '../InvoiceStatePill';
-import { describePeriod, describeRecurrence, isTemplate } from '../invoiceText';
 
 const COLLAPSED_CHILD_COUNT = 4;
 

@@ -8,7 +8,7 @@ import { colors } from '../../../constants/colors';
 import { spacing } from '../../../constants/layout';
 import { useDates } from '../../../hooks/useDates';
 import { isolateLeftToRight } from '../../../utils/bidi';
-import { isTemplate } from '../invoiceText';
+import { isTemplate } from '../../../utils/invoiceText';
 
 const MARKER_SIZE = 30;
 const MARKERS = {

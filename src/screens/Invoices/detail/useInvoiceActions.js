@@ -10,7 +10,7 @@ import { useConfirm } from '../../../components/ConfirmDialog';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { isolateLeftToRight } from '../../../utils/bidi';
-import { describeSendResult } from '../invoiceText';
+import { describeSendResult } from '../../../utils/invoiceText';
 import { useConfirmSend } from '../useConfirmSend';
 
 /** Runs `mutation` for the invoice `id`, then calls `onSuccess` or shows the refusal. */

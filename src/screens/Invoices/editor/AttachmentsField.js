@@ -15,7 +15,7 @@ import { MAX_ATTACHMENT_COUNT } from '../../../constants/limits';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinDetails } from '../../../utils/bidi';
-import { formatFileSize, getFileIcon } from '../invoiceText';
+import { formatFileSize, getFileIcon } from '../../../utils/invoiceText';
 import { addPickedFiles } from './attachmentRules';
 
 function ProgressBar({ progress }) {

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Caption } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { RowGroup } from '../../../components/Card';
+import { CustomerSheet } from '../../../components/Customers/CustomerSheet';
+import { getVisibleError } from '../../../components/Documents/documentForm';
 import { ListRow } from '../../../components/ListRow';
 import { colors } from '../../../constants/colors';
-import { CustomerSheet } from '../../Customers/CustomerSheet';
-import { getVisibleError } from '../../Documents/documentForm';
 import { pickRecipient } from './invoiceForm';
 
 /** Picks or adds the customer of a Formik `form` with InvoiceValues. */

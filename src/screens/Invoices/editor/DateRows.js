@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { DateOptionsRow, OTHER_DATE } from '../../../components/DateRow';
+import { getVisibleError } from '../../../components/Documents/documentForm';
 import { useDates } from '../../../hooks/useDates';
-import { getVisibleError } from '../../Documents/documentForm';
-import { isTemplate } from '../invoiceText';
+import { isTemplate } from '../../../utils/invoiceText';
 import {
   MAX_DATE,
   MIN_DATE,
@@ -12,7 +12,6 @@ import {
 } from './invoiceForm';
 
 const TERM_DAY_COUNTS = [0, 1, 7, 14, 30, 60];
-
 
 /** A row that offers `presets`, each `{date, title}`, and the platform's picker for other dates. */
 function PresetDateRow({ date, presets, minimumDate, onChange, ...rowProps }) {
@@ -33,7 +32,19 @@ function PresetDateRow({ date, presets, minimumDate, onChange, ...rowProps }) {
   ];
 
   return (
-    <DateOptionsRow {...rowProps} value={dates.formatDate(date)} options={options} selectedOption={isPreset ? date : OTHER_DATE} onSelectOption={onChange} pickerProps={{ value: date, minimumDate, maximumDate: MAX_DATE, onSelect: onChange }} />
+    <DateOptionsRow
+      {...rowProps}
+      value={dates.formatDate(date)}
+      options={options}
+      selectedOption={isPreset ? date : OTHER_DATE}
+      onSelectOption={onChange}
+      pickerProps={{
+        value: date,
+        minimumDate,
+        maximumDate: MAX_DATE,
+        onSelect: onChange,
+      }}
+    />
   );
 }
 

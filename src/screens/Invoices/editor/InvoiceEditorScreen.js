@@ -6,6 +6,8 @@ import { useInvoice } from '../../../api/invoices';
 import { SetupBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
+import { TotalFooter } from '../../../components/Documents/TotalFooter';
+import { useInitialValues } from '../../../components/Documents/useInitialValues';
 import { ScreenHeader } from '../../../components/Header';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen, ScreenBody } from '../../../components/Screen';
@@ -14,9 +16,7 @@ import { spacing } from '../../../constants/layout';
 import { DraftBanner, useDeleteDraft, useOpenedDraft } from '../../../drafts';
 import { useDates } from '../../../hooks/useDates';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { TotalFooter } from '../../Documents/TotalFooter';
-import { useInitialValues } from '../../Documents/useInitialValues';
-import { isTemplate } from '../invoiceText';
+import { isTemplate } from '../../../utils/invoiceText';
 import { AttachmentsField } from './AttachmentsField';
 import { InvoiceFields } from './InvoiceFields';
 import {
@@ -100,12 +100,18 @@ export function InvoiceEditorScreen({ route }) {
   const title = t(id || draft ? 'editor.editTitle' : 'editor.newTitle');
 
   const initialValues = useInitialValues(sourceQuery, invoice => {
-if (draft) { return pickInvoiceValues({ ...draft.body, ...draft.editorState }); }
-if (!invoice) { return buildEmptyInvoice(account, dates, customer); }
-return id ? pickInvoiceValues(invoice) : buildDuplicateValues(invoice, dates);
-});
+    if (draft) {
+      return pickInvoiceValues({ ...draft.body, ...draft.editorState });
+    }
+    if (!invoice) {
+      return buildEmptyInvoice(account, dates, customer);
+    }
+    return id
+      ? pickInvoiceValues(invoice)
+      : buildDuplicateValues(invoice, dates);
+  });
 
-if (initialValues && account.can('invoices')) {
+  if (initialValues && account.can('invoices')) {
     return (
       <InvoiceForm
         title={title}

@@ -5,10 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../../api/account';
 import { AppText, Caption } from '../../../components/AppText';
 import { RowGroup } from '../../../components/Card';
-import { SettingRow } from '../../../components/SettingRow';
-import { OptionSheet } from '../../../components/Sheet';
-import { spacing } from '../../../constants/layout';
-import { CurrencyButton } from '../../Documents/CurrencyButton';
+import { CurrencyButton } from '../../../components/Documents/CurrencyButton';
 import {
   CustomerNoteRow,
   DiscountRow,
@@ -17,9 +14,12 @@ import {
   StoreRow,
   TaxRow,
   TipsRow,
-} from '../../Documents/DocumentRows';
-import { ItemsCard } from '../../Documents/ItemsCard';
-import { describeReminderOffset } from '../invoiceText';
+} from '../../../components/Documents/DocumentRows';
+import { ItemsCard } from '../../../components/Documents/ItemsCard';
+import { SettingRow } from '../../../components/SettingRow';
+import { OptionSheet } from '../../../components/Sheet';
+import { spacing } from '../../../constants/layout';
+import { describeReminderOffset } from '../../../utils/invoiceText';
 import { CustomerField } from './CustomerField';
 import { DueDateRow, IssueDateRow } from './DateRows';
 import { RecurrenceRow } from './RecurrenceRow';

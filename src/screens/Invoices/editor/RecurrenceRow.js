@@ -6,13 +6,13 @@ import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ChipGroup } from '../../../components/Chip';
 import { DateRow } from '../../../components/DateRow';
+import { getVisibleError } from '../../../components/Documents/documentForm';
 import { SettingRow } from '../../../components/SettingRow';
 import { Sheet } from '../../../components/Sheet';
 import { TextField, inputKinds } from '../../../components/TextField';
 import { useDates } from '../../../hooks/useDates';
+import { describeRecurrence, isTemplate } from '../../../utils/invoiceText';
 import { parseAmount } from '../../../utils/money';
-import { getVisibleError } from '../../Documents/documentForm';
-import { describeRecurrence, isTemplate } from '../invoiceText';
 import { ComingDates } from './ComingDates';
 import { MAX_DATE, MAX_RECURRENCE_COUNT, NO_RECURRENCE } from './invoiceForm';
 
@@ -84,7 +84,16 @@ function RecurrenceForm({ values, onApply }) {
             />
           )}
           {endType === 'date' && (
-            <RowGroup><DateRow icon="calendar-end-outline" title={t('repeat.endDate')} date={endDate} minimumDate={issueDate} maximumDate={MAX_DATE} onChange={setEndDate} /></RowGroup>
+            <RowGroup>
+              <DateRow
+                icon="calendar-end-outline"
+                title={t('repeat.endDate')}
+                date={endDate}
+                minimumDate={issueDate}
+                maximumDate={MAX_DATE}
+                onChange={setEndDate}
+              />
+            </RowGroup>
           )}
           {isValid && <ComingDates schedule={{ issueDate, ...series }} />}
         </>

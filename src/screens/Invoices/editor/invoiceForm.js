@@ -4,7 +4,7 @@
  */
 
 /**
- * @typedef {import('../../Documents/documentForm').DocumentValues & {
+ * @typedef {import('../../../components/Documents/documentForm').DocumentValues & {
  *   customerId: ?string, recipientName: string, recipientEmail: string, title: string,
  *   issueDate: string, dueDate: string, remindersOn: boolean, language: 'en'|'ar',
  *   recurrence: string, recurrenceEnd: ?string, recurrenceCount: ?number,
@@ -13,12 +13,12 @@
  */
 import * as yup from 'yup';
 
-import i18n from '../../../i18n';
 import {
   buildEmptyDocument,
   documentRules,
   pickDocumentValues,
-} from '../../Documents/documentForm';
+} from '../../../components/Documents/documentForm';
+import i18n from '../../../i18n';
 
 // The server enforces the same limits.
 export const MIN_DATE = '2000-01-01';
