@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getRefundRequestKey } from '../utils/storageKeys';
 import { apiClient, buildIdempotencyConfig } from './client';
 import { usePagedQuery } from './pagedQuery';
 import { POLL_INTERVAL_MS } from './transactions';
@@ -17,12 +18,11 @@ export const refundKeys = {
   unconfirmed: transactionId => ['refunds', 'unconfirmed', transactionId],
 };
 
-// Not cleared at sign-out: the same refund must not be entered again after the next sign-in.
-const getStorageKey = transactionId => `wasla.refundRequest.${transactionId}`;
-
 /** @returns {Promise<?RefundRequest>} */
 async function loadRefundRequest(transactionId) {
-  return JSON.parse(await AsyncStorage.getItem(getStorageKey(transactionId)));
+  return JSON.parse(
+    await AsyncStorage.getItem(getRefundRequestKey(transactionId)),
+  );
 }
 
 /** Whether the server has refused the request itself, so that no refund exists for its key. */
@@ -38,7 +38,7 @@ export function isRefundRefusal(error) {
  * @returns {Promise<Refund>}
  */
 export async function sendRefundRequest(transactionId, request) {
-  const storageKey = getStorageKey(transactionId);
+  const storageKey = getRefundRequestKey(transactionId);
   const sentRequest = (await loadRefundRequest(transactionId)) ?? request;
   await AsyncStorage.setItem(storageKey, JSON.stringify(sentRequest));
   try {

@@ -17,8 +17,16 @@ export const transactionKeys = {
     'recent',
     { ...params, from: null, to: null },
   ],
-  detail: id => ['transactions', 'detail', id],
+  details: ['transactions', 'detail'],
+  detail: id => [...transactionKeys.details, id],
 };
+
+/** The ids of the transactions that were opened in this session. */
+export function listOpenedTransactionIds(queryClient) {
+  return queryClient
+    .getQueriesData({ queryKey: transactionKeys.details })
+    .map(([queryKey]) => queryKey[transactionKeys.details.length]);
+}
 
 /**
  * @param {TransactionParams} [params]

@@ -7,12 +7,7 @@ import { useLeaveBusiness } from '../api/team';
 import { useConfirm } from '../components/ConfirmDialog';
 import { showErrorToast, showToast } from '../components/Toast';
 import { deleteUserDrafts, useDrafts } from '../drafts';
-
-/** Returns a function that deletes the user's drafts and ends the session, with its cache. */
-export function useEraseLocalData() {
-  const { userId } = useAccount();
-  return () => Promise.all([deleteUserDrafts(userId), signOut()]);
-}
+import { useEraseLocalData } from './useEraseLocalData';
 
 /** The ways out of an account. Each asks first, and warns about the drafts that it deletes. */
 export function useAccountActions() {
@@ -41,7 +36,8 @@ export function useAccountActions() {
         confirmLabel: t('actions.signOut'),
         isDestructive: draftCount > 0,
       },
-      eraseLocalData,
+      // Unresolved payments and refunds stay, so that the next sign-in can resolve them.
+      () => Promise.all([deleteUserDrafts(userId), signOut()]),
     );
 
   const confirmLeave = () =>

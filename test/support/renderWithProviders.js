@@ -55,10 +55,10 @@ export const OWNER_ACCOUNT = {
   ],
 };
 
-/** Renders `Component` as a signed-in screen whose route has `params`. */
+/** Renders `Component` as a signed-in screen whose route has `params`. `cachedQueries` holds `[queryKey, data]` pairs. */
 export function renderWithProviders(
   Component,
-  { account = OWNER_ACCOUNT, adapters = {}, params } = {},
+  { account = OWNER_ACCOUNT, adapters = {}, params, cachedQueries = [] } = {},
 ) {
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -67,6 +67,9 @@ export function renderWithProviders(
     },
   });
   queryClient.setQueryData(['currencies'], CURRENCIES);
+  cachedQueries.forEach(([queryKey, data]) =>
+    queryClient.setQueryData(queryKey, data),
+  );
   return render(
     <AdaptersContext value={adapters}>
       <QueryClientProvider client={queryClient}>

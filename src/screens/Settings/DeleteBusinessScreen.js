@@ -17,7 +17,7 @@ import { SettingRow } from '../../components/SettingRow';
 import { SkeletonRows } from '../../components/Skeleton';
 import { QueryContent } from '../../components/StateViews';
 import { showErrorToast, showToast } from '../../components/Toast';
-import { useEraseLocalData } from '../../hooks/useAccountActions';
+import { useEraseLocalData } from '../../hooks/useEraseLocalData';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 

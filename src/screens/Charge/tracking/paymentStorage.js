@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getPaymentKeyPrefix } from '../../../utils/storageKeys';
 import {
   listStorageKeys,
   parseVersionedRecord,
@@ -34,7 +35,7 @@ const parsePayment = text =>
 
 /** Stores each payment of `memberId` under its own key, so that none can overwrite another. */
 export function createPaymentStorage(memberId) {
-  const keyPrefix = `wasla.payments.${memberId}.`;
+  const keyPrefix = getPaymentKeyPrefix(memberId);
   const getKey = payment => keyPrefix + payment.draft.id;
   // What each key is known to hold. It spares a write on every poll.
   const textByKey = new Map();
