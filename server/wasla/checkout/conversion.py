@@ -8,7 +8,7 @@ from wasla.formatting import format_money
 from wasla.merchants.models import LOCAL_CURRENCIES
 from wasla.money.arithmetic import convert_amount
 from wasla.payables.models import Payable
-from wasla.rates.service import get_rates
+from wasla.rates.service import get_rates, is_supported_currency
 
 
 def choose_payer_currency(payable: Payable, language_tags: Iterable[str]) -> str:
@@ -16,15 +16,15 @@ def choose_payer_currency(payable: Payable, language_tags: Iterable[str]) -> str
     for tag in language_tags:
         _language, _separator, region = tag.partition("-")
         for currency in get_territory_currencies(region.rpartition("-")[2].upper()):
-            if currency in get_rates():
+            if is_supported_currency(currency):
                 return currency
     return LOCAL_CURRENCIES[payable.merchant.country] if payable.currency == "USD" else "USD"
 
 
 def format_indicative_total(payable: Payable, language_tags: Iterable[str]) -> str | None:
-    currency, rates = choose_payer_currency(payable, language_tags), get_rates()
-    if currency == payable.currency or not {currency, payable.currency} <= rates.keys():
+    currency = choose_payer_currency(payable, language_tags)
+    if currency == payable.currency or not is_supported_currency(payable.currency):
         return None
     return format_money(
-        convert_amount(payable.amount_minor, payable.currency, currency, rates), currency
+        convert_amount(payable.amount_minor, payable.currency, currency, get_rates()), currency
     )

@@ -10,7 +10,7 @@ from wasla.invoices.models import Invoice
 from wasla.money.arithmetic import convert_amount
 from wasla.payables.models import OPEN_STATES
 from wasla.payables.queries import select_payables
-from wasla.rates.service import get_rates
+from wasla.rates.service import get_rates, is_supported_currency
 from wasla.team.models import Member
 
 
@@ -47,7 +47,7 @@ def calculate_invoice_totals(member: Member) -> InvoiceTotals:
         .group_by(Invoice.currency)
     )
     for currency, amount_minor, invoice_count, overdue_minor, overdue_count in rows:
-        if currency not in rates:  # The processor has withdrawn the currency since Send.
+        if not is_supported_currency(currency):  # Withdrawn since Send, so its rate is stale.
             totals.unconverted_count += invoice_count
             continue
         conversion = (currency, totals.currency, rates)

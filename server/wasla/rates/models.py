@@ -12,4 +12,5 @@ class SupportedCurrency(Base):
 
     code: Mapped[str] = mapped_column(primary_key=True)
     rate_per_usd: Mapped[Decimal]
+    # 0 once the processor has withdrawn the currency.
     max_amount_minor: Mapped[int]

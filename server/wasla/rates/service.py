@@ -5,7 +5,7 @@ from dataclasses import asdict, dataclass
 from decimal import Decimal
 
 from flask import current_app
-from sqlalchemy import delete, select
+from sqlalchemy import select, update
 
 from wasla.database import build_insert, db
 from wasla.errors import FieldError
@@ -20,7 +20,9 @@ PROCESS_CACHE_SECONDS = 60
 
 @dataclass(frozen=True)
 class RateTable:
+    # Includes the last rate of each withdrawn currency, for the payments that were taken in it.
     rates_per_usd: dict[str, Decimal]
+    # The currencies that can be charged.
     max_amounts_minor: dict[str, int]
     loaded_at: float
 
@@ -28,9 +30,12 @@ class RateTable:
 def refresh_rates() -> None:
     db.session.commit()
     rates = [rate for rate in get_gateway().list_currencies() if rate.code in EXPONENTS]
-    db.session.execute(delete(SupportedCurrency))
+    statement = build_insert(SupportedCurrency)
+    new_values = {name: statement.excluded[name] for name in ("rate_per_usd", "max_amount_minor")}
+    db.session.execute(update(SupportedCurrency).values(max_amount_minor=0))
     db.session.execute(
-        build_insert(SupportedCurrency).on_conflict_do_nothing(), [asdict(rate) for rate in rates]
+        statement.on_conflict_do_update(index_elements=["code"], set_=new_values),
+        [asdict(rate) for rate in rates],
     )
     db.session.commit()
 
@@ -42,7 +47,11 @@ def load_rate_table() -> RateTable:
         currencies = db.session.scalars(select(SupportedCurrency)).all()
     return RateTable(
         {row.code: row.rate_per_usd for row in currencies},
-        {row.code: min(row.max_amount_minor, MAX_AMOUNT_MINOR) for row in currencies},
+        {
+            row.code: min(row.max_amount_minor, MAX_AMOUNT_MINOR)
+            for row in currencies
+            if row.max_amount_minor
+        },
         time.monotonic(),
     )
 
@@ -59,6 +68,10 @@ def get_rates() -> dict[str, Decimal]:
     return get_rate_table().rates_per_usd
 
 
+def is_supported_currency(currency: str) -> bool:
+    return currency in get_rate_table().max_amounts_minor
+
+
 def require_supported_currency(currency: str, field: str = "currency") -> None:
-    if currency not in get_rates():
+    if not is_supported_currency(currency):
         raise FieldError(field, _("This currency isn't supported."))
