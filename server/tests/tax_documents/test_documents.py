@@ -14,25 +14,12 @@ from tests.support.factories import (
     pay_payable,
     save_row,
 )
+from tests.tax_documents.reading import list_documents, read_pdf_text
 from wasla.database import db
 from wasla.merchants.models import Country
 from wasla.tax_documents.models import DocumentKind, TaxDocument
 from wasla.tax_documents.queries import find_payment_document
 from wasla.tax_documents.zatca import build_zatca_payload, encode_zatca_payload
-
-
-@pytest.fixture
-def registered_owner(owner):
-    owner.merchant.tax_number = "100123456700003"
-    return save_row(owner)
-
-
-def read_pdf_text(response):
-    return "\n".join(page.extract_text() for page in PdfReader(io.BytesIO(response.data)).pages)
-
-
-def list_documents(client, transaction):
-    return client.get(f"/tax-documents?transactionId={transaction.id}").json["items"]
 
 
 def test_zatca_payload_matches_the_published_vector():

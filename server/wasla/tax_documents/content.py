@@ -9,10 +9,11 @@ from wasla.merchants.models import Country
 
 @dataclass(frozen=True, kw_only=True)
 class Party:
+    """It has no email address, because whoever holds a link can read its documents."""
+
     name: str
     address: str = ""
     tax_number: str | None = None
-    email: str | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

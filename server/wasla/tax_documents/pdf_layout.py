@@ -54,6 +54,8 @@ class DocumentPdf(FPDF):
         self.add_font("Plex", "", FONT_DIRECTORY / "IBMPlexSansArabic-Regular.ttf")
         self.add_font("Plex", "B", FONT_DIRECTORY / "IBMPlexSansArabic-SemiBold.ttf")
         self.set_text_shaping(True)
+        # fpdf2 would otherwise replace "{nb}" in users' text with the page count.
+        self.alias_nb_pages(None)  # type: ignore[arg-type]
         self.set_title(document.number)
         self.set_lang(get_language())
 

@@ -30,7 +30,7 @@ def list_titles(document: TaxDocument) -> list[str]:
 
 def list_party_lines(party: Party) -> list[str]:
     tax_line = party.tax_number and _("Tax number %(number)s", number=party.tax_number)
-    return [line for line in (party.name, party.address, party.email, tax_line) if line]
+    return [line for line in (party.name, party.address, tax_line) if line]
 
 
 def list_reference_rows(document: TaxDocument) -> list[EmailRow]:

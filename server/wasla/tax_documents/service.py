@@ -7,7 +7,6 @@ from uuid import UUID, uuid4
 import msgspec
 
 from wasla.clock import get_utc_now
-from wasla.customers.models import Customer
 from wasla.database import build_insert, db
 from wasla.invoices.models import Invoice
 from wasla.merchants.models import LOCAL_CURRENCIES
@@ -40,22 +39,15 @@ def allocate_number(merchant_id: UUID, kind: DocumentKind) -> str:
     return f"{NUMBER_PREFIXES[kind]}-{value:04}"
 
 
-def describe_customer(customer: Customer) -> Party:
-    return Party(
-        name=customer.name,
-        address=customer.address,
-        tax_number=customer.tax_number,
-        email=customer.email,
-    )
-
-
 def describe_payer(transaction: Transaction) -> Party | None:
-    """A payer who typed a customer's email on a public page must not see that customer's data."""
-    if transaction.source.customer and transaction.source.single_use:
-        return describe_customer(transaction.source.customer)
-    if name := transaction.payer_name or transaction.payer_email:
-        return Party(name=name, email=transaction.payer_email if transaction.payer_name else None)
-    return None
+    """Only a buyer with a tax number needs an address.
+
+    The customer is the one whom the merchant chose, never one matched by a typed email.
+    """
+    customer = transaction.source.customer
+    if customer and customer.tax_number and transaction.source.single_use:
+        return Party(name=customer.name, address=customer.address, tax_number=customer.tax_number)
+    return Party(name=transaction.payer_name) if transaction.payer_name else None
 
 
 def list_lines(payable: Payable) -> list[Line]:
@@ -136,7 +128,6 @@ def issue_invoice_document(invoice: Invoice) -> TaxDocument:
             name=invoice.recipient_name,
             address=invoice.recipient_address,
             tax_number=invoice.recipient_tax_number,
-            email=invoice.recipient_email,
         ),
         lines=list_lines(invoice),
         issue_date=invoice.issue_date,
