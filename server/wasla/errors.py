@@ -69,6 +69,13 @@ class FieldError(UnprocessableError):
         super().__init__(code, message, {field: message})
 
 
+class RateLimitedError(ApiError):
+    status = 429
+
+    def __init__(self) -> None:
+        super().__init__("rate_limited", _("Too many tries. Wait a few minutes and try again."))
+
+
 class UnavailableError(ApiError):
     status = 503
 
@@ -116,7 +123,7 @@ def render_http_error(error: HTTPException) -> ErrorResponse:
             size = format_size(request.max_content_length or 0)
             code, message = "too_large", _("That is over the limit of %(size)s.", size=size)
         case 429:
-            code, message = "rate_limited", _("Too many tries. Wait a few minutes and try again.")
+            return render_api_error(RateLimitedError())
         case 500:
             code, message = "server_error", _("Something went wrong on our side. Try again.")
         case _:

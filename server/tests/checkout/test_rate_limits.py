@@ -1,6 +1,8 @@
+import pytest
+
 from tests.checkout.browser import PayerBrowser
 from tests.support.factories import create_link
-from tests.support.sandbox import DECLINED_CARD
+from tests.support.sandbox import CHALLENGE_CARD, DECLINED_CARD
 
 
 def fail_attempts(browser, count):
@@ -41,3 +43,32 @@ def test_repeated_request_learns_its_outcome_past_the_limit(browser, owner, sand
     fail_attempts(PayerBrowser(sandbox, create_link(owner)), 10)
 
     assert browser.post_attempt(body, "key").json["state"] == "succeeded"
+
+
+def fail_challenges(browser, count, action):
+    for _index in range(count):
+        attempt = browser.pay(CHALLENGE_CARD).json
+        if action == "refresh":
+            browser.sandbox.finish_challenge(attempt["id"], is_authenticated=False)
+        assert browser.post_action(attempt, action).json["state"] == "failed"
+
+
+@pytest.mark.parametrize("action", ["refresh", "cancel"])
+def test_failed_challenges_count_for_the_address(browser, owner, sandbox, action):
+    fail_challenges(browser, 10, action)
+
+    assert PayerBrowser(sandbox, create_link(owner)).pay().status_code == 429
+
+
+def test_failed_challenges_count_for_the_link(link, sandbox):
+    for address in ("127.0.0.2", "127.0.0.3", "127.0.0.4"):
+        fail_challenges(PayerBrowser(sandbox, link, address), 10, "cancel")
+
+    assert PayerBrowser(sandbox, link).pay().status_code == 429
+
+
+def test_open_challenge_learns_its_outcome_past_the_limit(browser, owner, sandbox):
+    attempt = browser.pay(CHALLENGE_CARD).json
+    fail_attempts(PayerBrowser(sandbox, create_link(owner)), 10)
+
+    assert browser.post_action(attempt, "cancel").json["state"] == "failed"

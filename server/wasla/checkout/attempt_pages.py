@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from flask import Blueprint, Response, request
+from flask_limiter import RateLimitExceeded
 from marshmallow import ValidationError
 
 from wasla.checkout import service
@@ -32,7 +33,7 @@ from wasla.payments.models import Transaction, TransactionState
 
 # Against card testing. Successful payments do not count, so a busy link is never limited.
 FAILURES_PER_ADDRESS = "10 per 10 minutes"
-FAILURES_PER_LINK = "30 per 10 minutes"
+FAILURE_SCOPE = "payment-failures"
 
 blueprint = Blueprint("checkout_attempts", __name__, url_prefix="/p/<token>")
 
@@ -73,13 +74,9 @@ def fetch_own_attempt(token: str, attempt_id: UUID) -> Transaction:
     return attempt
 
 
-def get_request_token() -> str:
-    return str((request.view_args or {})["token"])
-
-
 def is_replay() -> bool:
     """A repeated request charges nothing new, and must learn its outcome even past a limit."""
-    payable, payer = find_payable_by_token(get_request_token()), read_payer()
+    payable, payer = find_payable_by_token((request.view_args or {})["token"]), read_payer()
     key = request.headers.get("Idempotency-Key", "")
     if payable is None or payer is None or not key.isprintable():
         return False
@@ -88,6 +85,14 @@ def is_replay() -> bool:
 
 def reports_failure(response: Response) -> bool:
     return (response.json or {}).get("state") == TransactionState.FAILED
+
+
+def report_outcome(attempt: Transaction) -> Any:
+    """A failed challenge counts toward the address's limit, but the payer always learns of it."""
+    if attempt.state is TransactionState.FAILED:
+        with suppress(RateLimitExceeded), limiter.shared_limit(FAILURES_PER_ADDRESS, FAILURE_SCOPE):
+            pass
+    return AttemptSchema().dump(attempt)
 
 
 @blueprint.post("/opened")
@@ -107,12 +112,8 @@ def get_tip_quote(token: str) -> Any:
 
 
 @blueprint.post("/attempts")
-@limiter.limit(FAILURES_PER_ADDRESS, deduct_when=reports_failure, exempt_when=is_replay)
-@limiter.limit(
-    FAILURES_PER_LINK,
-    key_func=get_request_token,
-    deduct_when=reports_failure,
-    exempt_when=is_replay,
+@limiter.shared_limit(
+    FAILURES_PER_ADDRESS, FAILURE_SCOPE, deduct_when=reports_failure, exempt_when=is_replay
 )
 def start_attempt(token: str) -> Any:
     payable, payer = fetch_payable(token), read_payer()
@@ -126,12 +127,12 @@ def start_attempt(token: str) -> Any:
 
 @blueprint.post("/attempts/<uuid:attempt_id>/refresh")
 def refresh_attempt(token: str, attempt_id: UUID) -> Any:
-    return AttemptSchema().dump(service.refresh_attempt(fetch_own_attempt(token, attempt_id)))
+    return report_outcome(service.refresh_attempt(fetch_own_attempt(token, attempt_id)))
 
 
 @blueprint.post("/attempts/<uuid:attempt_id>/cancel")
 def cancel_attempt(token: str, attempt_id: UUID) -> Any:
-    return AttemptSchema().dump(attempts.cancel_attempt(fetch_own_attempt(token, attempt_id)))
+    return report_outcome(attempts.cancel_attempt(fetch_own_attempt(token, attempt_id)))
 
 
 @blueprint.get("/attempts/<uuid:attempt_id>/return")

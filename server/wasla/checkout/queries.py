@@ -1,12 +1,13 @@
 import re
+from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from wasla.checkout.payers import ATTEMPT_VISIBILITY, Payer
 from wasla.clock import get_utc_now
 from wasla.database import db
 from wasla.payables.models import Payable
-from wasla.payments.models import Transaction
+from wasla.payments.models import Transaction, TransactionState
 
 TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
 
@@ -39,3 +40,12 @@ def has_attempt_with_key(payable: Payable, idempotency_key: str) -> bool:
         merchant_id=payable.merchant_id, idempotency_key=idempotency_key
     )
     return db.session.scalar(statement) is not None
+
+
+def count_failed_attempts(payable: Payable, since: datetime) -> int:
+    statement = select(func.count()).where(
+        Transaction.source_id == payable.id,
+        Transaction.created_at > since,
+        Transaction.state == TransactionState.FAILED,
+    )
+    return db.session.scalars(statement).one()
