@@ -19,4 +19,6 @@ MAX_IMPORT_BYTES = 10 * MEGABYTE
 MAX_IMPORT_ROW_COUNT = 50_000
 MAX_PAGE_SIZE = 100
 
+# Threads share the limit of a `with limiter.limit(...)` block, so its `key_func` must read the
+# current request and never a local variable.
 limiter = Limiter(get_remote_address)

@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from tests.support.servers import get_html_body, get_text_body
-from wasla.auth.models import OneTimeCode
+from wasla.auth.models import AuthSession, OneTimeCode
 from wasla.database import db
 
 EMAIL = "new@example.com"
@@ -140,3 +140,18 @@ def test_sign_out_revokes_the_refresh_token(anonymous_client, refresh_tokens, to
     anonymous_client.post("/auth/sign-out", json={"refreshToken": tokens["refreshToken"]})
 
     assert refresh_tokens(tokens["refreshToken"]).status_code == 401
+
+
+def test_codes_are_rate_limited_per_address(anonymous_client):
+    statuses = [
+        anonymous_client.post("/auth/request-code", json={"email": "invalid"}).status_code
+        for _index in range(121)
+    ]
+
+    assert statuses == [422] * 120 + [429]
+
+
+def test_only_a_hash_of_the_refresh_token_is_stored(tokens):
+    [session_row] = db.session.execute(AuthSession.__table__.select())
+
+    assert tokens["refreshToken"] not in str(tuple(session_row))

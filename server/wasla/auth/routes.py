@@ -1,6 +1,6 @@
 from typing import Any
 
-from flask import current_app
+from flask import current_app, g
 from flask_smorest import Blueprint
 
 from wasla.auth import codes, service, tokens
@@ -26,7 +26,8 @@ blueprint = Blueprint("auth", __name__)
 
 
 def send_rate_limited_code(email: str, purpose: CodePurpose) -> None:
-    with limiter.limit(CODES_PER_EMAIL, key_func=lambda: email):
+    g.code_email = email
+    with limiter.limit(CODES_PER_EMAIL, key_func=lambda: g.code_email):
         codes.send_code(email, purpose)
 
 

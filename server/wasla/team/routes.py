@@ -1,6 +1,7 @@
 from typing import Any
 from uuid import UUID
 
+from flask import request
 from flask_smorest import Blueprint
 
 from wasla.auth.guards import get_current_member, require_member
@@ -17,6 +18,14 @@ INVITATIONS_PER_MERCHANT = "100 per hour"
 RESENDS_PER_MEMBER = "5 per hour"
 
 blueprint = Blueprint("members", __name__, url_prefix="/members")
+
+
+def get_merchant_key() -> str:
+    return str(get_current_member().merchant_id)
+
+
+def get_invitation_key() -> str:
+    return str((request.view_args or {})["member_id"])
 
 
 def fetch_member(member_id: UUID) -> Member:
@@ -42,7 +51,7 @@ def invite_member(body: dict[str, Any]) -> Member:
     """Email an invitation. The person joins by signing in."""
     actor = get_current_member()
     require_permission(actor, Permission.TEAM)
-    with limiter.limit(INVITATIONS_PER_MERCHANT, key_func=lambda: str(actor.merchant_id)):
+    with limiter.limit(INVITATIONS_PER_MERCHANT, key_func=get_merchant_key):
         return service.invite_member(actor, **body)
 
 
@@ -69,7 +78,7 @@ def remove_member(member_id: UUID) -> None:
 def resend_invitation(member_id: UUID) -> None:
     """Email the invitation again."""
     member = fetch_member(member_id)
-    with limiter.limit(RESENDS_PER_MEMBER, key_func=lambda: str(member_id)):
+    with limiter.limit(RESENDS_PER_MEMBER, key_func=get_invitation_key):
         service.resend_invitation(get_current_member(), member)
 
 
