@@ -1,11 +1,13 @@
 """Normalization of text that users type."""
 
 import re
-import unicodedata
 
 LATIN_DIGITS = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹", "01234567890123456789")
 CARD_NUMBER_LENGTHS = range(19, 12, -1)
-DIGIT_GROUP_RUN = re.compile(r"\d+(?:[\s.\-]{1,3}\d+)*")
+# The major networks, and mada's own range. Phone numbers start with 0 or another 9.
+CARD_NUMBER_PREFIXES = ("2", "3", "4", "5", "6", "8", "9682")
+# A number that is copied from right-to-left text has direction marks between its groups.
+DIGIT_GROUP_RUN = re.compile(r"\d+(?:[\s.\-\u200e\u200f\u202a-\u202e\u2066-\u2069]{1,3}\d+)*")
 
 
 def normalize_digits(text: str) -> str:
@@ -23,8 +25,8 @@ def mask_digit_run(run: str) -> str:
     """Mask each span of whole digit groups in `run` that forms a card number."""
     groups = list(re.finditer(r"\d+", run))
     for start_index, first_group in enumerate(groups):
-        # The major networks' numbers start with 2 to 6, or 8; phone numbers start with 0 or 9.
-        if unicodedata.digit(first_group[0][0]) not in (2, 3, 4, 5, 6, 8):
+        leading_digits = "".join(str(int(digit)) for digit in first_group[0][:4])
+        if not leading_digits.startswith(CARD_NUMBER_PREFIXES):
             continue
         digits = ""
         for last_group in groups[start_index : start_index + max(CARD_NUMBER_LENGTHS)]:

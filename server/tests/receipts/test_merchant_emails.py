@@ -1,6 +1,12 @@
 from tests.checkout.browser import PayerBrowser
 from tests.invoices.factories import create_sent_invoice, pay_invoice
-from tests.support.factories import create_customer, create_link, create_member, pay_payable
+from tests.support.factories import (
+    create_customer,
+    create_link,
+    create_member,
+    create_store,
+    pay_payable,
+)
 from tests.support.servers import get_html_body
 from tests.support.tasks import run_task
 from wasla.database import db
@@ -82,3 +88,13 @@ def test_markup_in_the_payers_name_stays_text(inbox, owner, sandbox):
     run_task(deliver_due_emails)
 
     assert "&lt;b&gt;Layla" in get_html_body(inbox.list_messages(owner.email)[0])
+
+
+def test_owner_hears_in_place_of_a_creator_who_moved_to_another_store(inbox, owner, sandbox):
+    staff = create_member(owner.merchant, stores=[create_store(owner.merchant)])
+    link = create_link(staff)
+    staff.store_ids = [create_store(owner.merchant, "Deira").id]
+
+    pay_payable(sandbox, link)
+
+    assert (len(list_subjects(inbox, staff)), len(list_subjects(inbox, owner))) == (0, 1)

@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from email.header import Header
 from email.policy import SMTP
 from email.utils import parseaddr, quote
 
@@ -46,6 +47,12 @@ class UnfoldedMessage(Message):
         return self._message().as_bytes(policy=SMTP.clone(max_line_length=MAX_SMTP_LINE_LENGTH))
 
 
+def encode_subject(subject: str) -> str:
+    """Flask-Mail sends ASCII unencoded, and a mail client would decode an "=?…?=" in it."""
+    line = " ".join(subject.split())
+    return Header(line, "utf-8").encode(linesep="\r\n") if "=?" in line else line
+
+
 def build_message(to_email: str, content: EmailContent) -> Message:
     sender_name = content.merchant.name if content.merchant else _("Wasla")
     brand_color = content.merchant.brand_color if content.merchant else DEFAULT_BRAND_COLOR
@@ -57,7 +64,7 @@ def build_message(to_email: str, content: EmailContent) -> Message:
     }
     sender_address = parseaddr(current_app.config["MAIL_DEFAULT_SENDER"])[1]
     message = UnfoldedMessage(
-        subject=" ".join(content.subject.split()),
+        subject=encode_subject(content.subject),
         # Flask-Mail does not quote the name in a (name, address) pair.
         sender=f'"{quote(sender_name)}" <{sender_address}>',
         recipients=[to_email],

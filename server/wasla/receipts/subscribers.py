@@ -21,7 +21,9 @@ def queue_automatic_receipt(transaction: Transaction) -> None:
 
 def list_recipients(transaction: Transaction) -> list[Member]:
     """The creator hears of a payment; so does the owner if it is late or the creator has left."""
-    recipients = [transaction.member] if transaction.member.status is MemberStatus.ACTIVE else []
+    creator = transaction.member
+    works_in_store = creator.all_stores or transaction.store_id in creator.store_ids
+    recipients = [creator] if creator.status is MemberStatus.ACTIVE and works_in_store else []
     if transaction.is_late or not recipients:
         recipients += db.session.scalars(
             select(Member)
