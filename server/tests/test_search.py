@@ -25,14 +25,14 @@ def test_every_searchable_table_finds_a_new_row(owner, sandbox):
     assert [row for row in rows if row.id not in find_ids(type(row), "ARIN")] == []
 
 
-@pytest.mark.parametrize("query", ["احمد", "فاطمه", "ح", "١٢٣", 'o"neil', "100%", "ne 123"])
+@pytest.mark.parametrize("query", ["احمد", "فاطمه", "اح", "ف", "١٢٣", 'o"neil', "100%", "12 neil"])
 def test_query_matches_however_it_is_typed(owner, query):
     customer = create_customer(owner, 'أحمد فاطمة O"Neil 123 100%')
 
     assert find_ids(Customer, query) == [customer.id]
 
 
-@pytest.mark.parametrize("query", ["%", "l_yla", "layla OR omar", "haddadx"])
+@pytest.mark.parametrize("query", ["%", "l_yla", "layla OR omar", "haddadx", "ay"])
 def test_query_has_no_wildcards_or_operators(owner, query):
     create_customer(owner, "Layla Haddad")
 

@@ -31,7 +31,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects import postgresql, sqlite
-from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mapped_column
 
 from wasla.clock import get_utc_now
 from wasla.column_types import DecimalText, UtcDateTime
@@ -84,7 +84,9 @@ class MerchantEntity(Entity):
     )
 
 
-def build_partial_index(name: str, *columns: str, where: str, unique: bool = False) -> Index:
+def build_partial_index(
+    name: str, *columns: str | InstrumentedAttribute[Any], where: str, unique: bool = False
+) -> Index:
     condition = text(where)
     return Index(name, *columns, unique=unique, sqlite_where=condition, postgresql_where=condition)
 

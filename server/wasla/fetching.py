@@ -4,7 +4,7 @@ import base64
 import json
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
@@ -51,11 +51,11 @@ def decode_cursor(cursor: str, sort_column: InstrumentedAttribute[Any]) -> tuple
     try:
         sort_text, row_id = json.loads(base64.urlsafe_b64decode(cursor))
         if isinstance(sort_column.type, UtcDateTime):
-            return datetime.fromisoformat(sort_text), UUID(row_id)
+            return datetime.fromisoformat(sort_text).astimezone(UTC), UUID(row_id)
         if isinstance(sort_column.type, Date):
             return date.fromisoformat(sort_text), UUID(row_id)
         return CONTROL_CHARACTERS.sub("", sort_text), UUID(row_id)
-    except (ValueError, TypeError, AttributeError) as error:
+    except (ValueError, TypeError, AttributeError, OverflowError, RecursionError) as error:
         raise FieldError("cursor", _("This list has changed. Refresh it.")) from error
 
 

@@ -5,9 +5,11 @@ for LIKE by itself; on SQLite it is an FTS5 table that `match_search` consults.
 """
 
 import unicodedata
+from typing import Any
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, literal_column, text, true
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ColumnElement, Select, and_, literal_column, text, true
+from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
 from wasla.database import Entity, db, is_sqlite
 from wasla.text import normalize_digits
@@ -32,12 +34,22 @@ def build_search_text(*parts: str | None) -> str:
 
 
 def match_search(model: type[Searchable], query: str) -> ColumnElement[bool]:
-    """Return the condition that `model.search_text` contains every word of `query`."""
-    words = build_search_text(query).split()
-    conditions = [model.search_text.contains(word, autoescape=True) for word in words]
+    """Return the condition that `model.search_text` contains every word of `query`.
+
+    A word shorter than a trigram matches the start of a word, which the index can still find.
+    """
+    words = [word if len(word) >= 3 else f" {word}" for word in build_search_text(query).split()]
+    conditions = [match_word(model, word) for word in words]
     if is_sqlite() and (row_ids := find_candidate_row_ids(model.__tablename__, words)) is not None:
         conditions.append(literal_column(f"{model.__tablename__}.rowid").in_(row_ids))
     return and_(true(), *conditions)
+
+
+def match_word(model: type[Searchable], word: str) -> ColumnElement[bool]:
+    condition = model.search_text.contains(word, autoescape=True)
+    if word.startswith(" "):
+        return condition | model.search_text.startswith(word[1:], autoescape=True)
+    return condition
 
 
 def find_candidate_row_ids(table_name: str, words: list[str]) -> list[int] | None:
@@ -50,6 +62,14 @@ def find_candidate_row_ids(table_name: str, words: list[str]) -> list[int] | Non
         {"expression": " ".join('"' + trigram.replace('"', '""') + '"' for trigram in trigrams)},
     ).all()
     return list(row_ids) if len(row_ids) < MAX_CANDIDATE_COUNT else None
+
+
+def match_selected_ids(
+    column: InstrumentedAttribute[Any], id_statement: Select[UUID]
+) -> ColumnElement[bool]:
+    """Return `column IN id_statement`. A few ids are inlined, so that an OR can use indexes."""
+    row_ids = db.session.scalars(id_statement.limit(MAX_CANDIDATE_COUNT)).all()
+    return column.in_(row_ids if len(row_ids) < MAX_CANDIDATE_COUNT else id_statement)
 
 
 def is_model_object(name: str | None, _object_type: str, _parent_names: object) -> bool:

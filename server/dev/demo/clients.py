@@ -71,4 +71,6 @@ class PayerClient:
             mark_opened(row)
             method = choose_method(row, is_wallet=wallet is not None)
             attempt = attempts.AttemptDetails(method=method, payment_token=token, **details)
-            return str(attempts.pay(row, attempt, IdempotentRequest(str(uuid4()), "demo")).id)
+            return str(
+                attempts.pay_payable(row, attempt, IdempotentRequest(str(uuid4()), "demo")).id
+            )

@@ -9,15 +9,18 @@ TABLE_NAMES = ("customers", "notes", "payables", "transactions")
 
 
 def create_sqlite_index(table: str) -> None:
-    """A batch migration that recreates `table` drops the triggers and must run this again."""
+    """A batch migration that recreates `table` drops the triggers and must run this again.
+
+    The leading space gives the first word the same word-start trigram as the others.
+    """
     index = f"{table}_search"
     insert_new = (
         f"INSERT INTO {index} (rowid, search_text) "
-        "SELECT new.rowid, new.search_text WHERE new.search_text != '';"
+        "SELECT new.rowid, ' ' || new.search_text WHERE new.search_text != '';"
     )
     delete_old = (
         f"INSERT INTO {index} ({index}, rowid, search_text) "
-        "SELECT 'delete', old.rowid, old.search_text WHERE old.search_text != '';"
+        "SELECT 'delete', old.rowid, ' ' || old.search_text WHERE old.search_text != '';"
     )
     op.execute(
         f"CREATE VIRTUAL TABLE {index} USING fts5("
@@ -25,7 +28,7 @@ def create_sqlite_index(table: str) -> None:
     )
     op.execute(
         f"INSERT INTO {index} (rowid, search_text) "
-        f"SELECT rowid, search_text FROM {table} WHERE search_text != ''"
+        f"SELECT rowid, ' ' || search_text FROM {table} WHERE search_text != ''"
     )
     op.execute(f"CREATE TRIGGER {index}_insert AFTER INSERT ON {table} BEGIN {insert_new} END")
     op.execute(f"CREATE TRIGGER {index}_delete AFTER DELETE ON {table} BEGIN {delete_old} END")

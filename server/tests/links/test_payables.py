@@ -122,7 +122,7 @@ class TestFilters:
 class TestSearch:
     @pytest.mark.parametrize(
         ("title", "query"),
-        [("Orchid box", "ORCH"), ("باقة أزهار", "باقه ازهار"), ("50% off", "%")],
+        [("Orchid box", "ORCH"), ("باقة أزهار", "باقه ازهار"), ("50% off", "50%")],
     )
     def test_finds_a_title(self, client, owner, title, query):
         link = create_link(owner, title=title)

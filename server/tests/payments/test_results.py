@@ -212,3 +212,13 @@ def test_foreign_payment_stores_its_rate_and_settlement_amounts(owner, sandbox):
     assert str(transaction.fixed_fee_rate) == "1.021102791"
     assert (transaction.net_minor, transaction.settlement_amount_minor) == (9623, 9793)
     assert transaction.settlement_net_minor == 9424
+
+
+def test_duplicate_payment_adds_no_vat_to_reports(anonymous_client, client, owner, sandbox):
+    link = create_link(owner, tax_pct="5")
+    late = pay_and_fail_locally(sandbox, link)
+    pay_payable(sandbox, link)
+
+    post_webhook(anonymous_client, "payment.succeeded", get_processor_payment(sandbox, late))
+
+    assert client.get("/transactions/totals").json["taxMinor"] == 500

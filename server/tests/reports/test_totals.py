@@ -195,3 +195,12 @@ def test_summary_shows_refunds_of_earlier_payments_outside_the_net(client, sandb
     summary = get_summary(client, **{"from": "2031-03-11", "to": "2031-03-11"})
 
     assert (summary["earlierRefundedMinor"], summary["refundedMinor"]) == (2500, 1000)
+
+
+def test_totals_of_succeeded_payments_leave_out_refunded_ones(client, owner, sandbox):
+    create_payment(sandbox, owner, amount_minor=10000)
+    refund_payment(client, sandbox, create_payment(sandbox, owner, amount_minor=4000), 100)
+
+    totals = client.get("/transactions/totals?state=succeeded").json
+
+    assert (totals["paymentCount"], totals["grossMinor"], totals["refundedMinor"]) == (1, 10000, 0)

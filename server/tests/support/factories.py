@@ -123,7 +123,7 @@ def pay_payable(sandbox, payable, card_number=VISA, **details):
     """Pay through the sandbox and return the transaction. `details` are AttemptDetails fields."""
     details.setdefault("method", PaymentMethod.LINK)
     attempt = attempts.AttemptDetails(payment_token=sandbox.create_token(card_number), **details)
-    return attempts.pay(payable, attempt, IdempotentRequest(str(uuid4()), "hash"))
+    return attempts.pay_payable(payable, attempt, IdempotentRequest(str(uuid4()), "hash"))
 
 
 def create_transaction(sandbox, member, **link_columns):

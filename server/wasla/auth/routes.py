@@ -1,7 +1,6 @@
 from typing import Any
 
 from flask import current_app, g
-from flask_smorest import Blueprint
 
 from wasla.auth import codes, service, tokens
 from wasla.auth.guards import get_current_user, require_user
@@ -13,6 +12,7 @@ from wasla.auth.schemas import (
     RefreshTokenSchema,
     TokenPairSchema,
 )
+from wasla.blueprints import Blueprint
 from wasla.database import db
 from wasla.limits import limiter
 from wasla.merchants.queries import select_stores

@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.charges import service
 from wasla.charges.schemas import ChargeAttemptSchema, ChargeCreateSchema, ChargeSchema
 from wasla.fetching import fetch_one

@@ -1,24 +1,12 @@
 from decimal import Decimal
-from enum import StrEnum
 from typing import Any
 
 from marshmallow import ValidationError, fields, validates_schema
 
+from wasla.charges.methods import ChargeMethod
 from wasla.payables.schemas import PayableSchema
 from wasla.payments.schemas import PaymentToken, TransactionSchema
 from wasla.schemas import ApiSchema, Choice, CurrencyCode, MinorAmount, NoteText, Percentage
-
-
-class ChargeMethod(StrEnum):
-    QR = "qr"
-    LINK = "link"
-    TAP = "tap"
-    KEYED = "keyed"
-    SCANNED = "scanned"
-
-    @property
-    def is_paid_on_page(self) -> bool:
-        return self in (ChargeMethod.QR, ChargeMethod.LINK)
 
 
 class ChargeAttemptSchema(ApiSchema):

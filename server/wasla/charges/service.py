@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from sqlalchemy.exc import IntegrityError
 
-from wasla.charges.schemas import ChargeMethod
+from wasla.charges.methods import ChargeMethod
 from wasla.clock import get_utc_now
 from wasla.customers.queries import resolve_customer
 from wasla.database import db, lock_row
@@ -105,7 +105,7 @@ def retry_charge(charge: Charge, body: dict[str, Any], request: IdempotentReques
     if find_replayed_row(Transaction, charge.merchant_id, request) is None:
         reopen_charge(charge, body["method"])
     if not body["method"].is_paid_on_page and charge.state is not PayableState.PAID:
-        attempts.pay(charge, build_attempt_details(body), request)
+        attempts.pay_payable(charge, build_attempt_details(body), request)
     return get_charge_status(charge)
 
 

@@ -8,6 +8,7 @@ from flask import Blueprint, Response, request
 from flask_limiter import RateLimitExceeded
 from marshmallow import ValidationError
 
+from wasla.blueprints import ArgumentsParser
 from wasla.checkout import service
 from wasla.checkout.payers import read_payer
 from wasla.checkout.queries import find_payable_by_token, has_attempt_with_key
@@ -120,7 +121,7 @@ def start_attempt(token: str) -> Any:
     if payer is None:
         message = _("Allow cookies for this page, then reload it to pay.")
         raise ApiError("cookies_required", message)
-    body = AttemptCreateSchema().load(request.get_json())
+    body = ArgumentsParser().parse(AttemptCreateSchema(), request, location="json")
     idempotent_request = payer.scope_request(read_idempotent_request(body))
     return AttemptSchema().dump(service.start_attempt(payable, payer, body, idempotent_request))
 

@@ -83,7 +83,7 @@ def start_attempt(
     if find_replayed_row(Transaction, payable.merchant_id, request) is None:
         require_current_page(payable, payer, body)
         enforce_failure_limit(payable)
-    return attempts.pay(payable, build_attempt_details(payable, body), request)
+    return attempts.pay_payable(payable, build_attempt_details(payable, body), request)
 
 
 def refresh_attempt(attempt: Transaction) -> Transaction:

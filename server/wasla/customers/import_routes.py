@@ -2,11 +2,11 @@ from os import SEEK_END
 from typing import Any
 
 from flask import request
-from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.customers.contacts import Contact
 from wasla.customers.csv_file import read_contacts
 from wasla.customers.importing import ImportReport, import_contacts

@@ -28,10 +28,13 @@ def select_customers(member: Member) -> Select[Customer]:
     statement = select(Customer).where(Customer.merchant_id == member.merchant_id)
     if member.role is not Role.STAFF:
         return statement
+    # For EXISTS, PostgreSQL would read every transaction of the member first.
     has_paid_member = (
         select(Transaction.id)
         .where(Transaction.customer_id == Customer.id, Transaction.member_id == member.id)
-        .exists()
+        .limit(1)
+        .scalar_subquery()
+        .is_not(None)
     )
     return statement.where(or_(Customer.created_by == member.id, has_paid_member))
 
@@ -56,7 +59,11 @@ def calculate_lifetime_paid(member: Member, customer: Customer) -> LifetimePaid:
     kept_minor = Transaction.settlement_amount_minor - Transaction.settlement_refunded_minor
     amount_minor, payment_count, last_paid_at = db.session.execute(
         select_transactions(member)
-        .where(Transaction.customer_id == customer.id, Transaction.captured_at.is_not(None))
+        .where(
+            Transaction.customer_id == customer.id,
+            Transaction.captured_at.is_not(None),
+            ~Transaction.is_duplicate,
+        )
         .with_only_columns(func.sum(kept_minor), func.count(), func.max(Transaction.captured_at))
     ).one()
     currency = member.merchant.settlement_currency

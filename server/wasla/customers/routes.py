@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.customers import service
 from wasla.customers.models import Customer
 from wasla.customers.queries import calculate_lifetime_paid, search_customers, select_customers

@@ -3,9 +3,9 @@ from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from flask import Response, request
-from flask_smorest import Blueprint
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.invoices import attachments
 from wasla.invoices.downloads import send_attachment
 from wasla.invoices.models import Attachment

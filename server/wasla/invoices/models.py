@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wasla.database import MerchantEntity, build_partial_index
@@ -144,29 +144,24 @@ class Invoice(Payable):
         return current_email or self.recipient_email
 
 
-def add_partial_index(name: str, *columns: str, where: str, unique: bool = False) -> None:
-    """Index the payables table; a single-table subclass cannot declare `__table_args__`."""
-    condition = text(where)
-    Index(
-        name,
-        *(Invoice.__table__.c[column] for column in columns),
-        unique=unique,
-        sqlite_where=condition,
-        postgresql_where=condition,
-    )
-
-
-add_partial_index(
+# A single-table subclass cannot declare `__table_args__`.
+build_partial_index(
     "uq_payables_period",
-    "parent_invoice_id",
-    "period_index",
+    Invoice.parent_invoice_id,
+    Invoice.period_index,
     where="parent_invoice_id IS NOT NULL",
     unique=True,
 )
-add_partial_index(
-    "ix_payables_next_issue_date", "next_issue_date", where="next_issue_date IS NOT NULL"
+build_partial_index(
+    "ix_payables_next_issue_date", Invoice.next_issue_date, where="next_issue_date IS NOT NULL"
 )
-add_partial_index("ix_payables_overdue_scan", "state", "due_date", where="due_date IS NOT NULL")
-add_partial_index(
-    "ix_payables_invoice_totals", "merchant_id", "state", "due_date", where="due_date IS NOT NULL"
+build_partial_index(
+    "ix_payables_overdue_scan", Invoice.state, Invoice.due_date, where="due_date IS NOT NULL"
+)
+build_partial_index(
+    "ix_payables_invoice_totals",
+    Invoice.merchant_id,
+    Invoice.state,
+    Invoice.due_date,
+    where="due_date IS NOT NULL",
 )

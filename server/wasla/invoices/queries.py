@@ -13,7 +13,7 @@ from wasla.invoices.models import Attachment, Invoice
 from wasla.limits import MAX_PAGE_SIZE
 from wasla.mail.models import OutboxEmail
 from wasla.payables.models import PayableState
-from wasla.payables.queries import select_payables
+from wasla.payables.queries import IS_LISTED, select_payables
 from wasla.search import match_search
 from wasla.team.models import Member
 
@@ -33,8 +33,8 @@ def fetch_invoice_page(member: Member, query: dict[str, Any]) -> Page[Invoice]:
     }
     statement = (
         select_payables(member, Invoice)
-        .filter_by(is_listed=True, **filters)
-        .where(match_search(Invoice, query["q"]))
+        .filter_by(**filters)
+        .where(IS_LISTED, match_search(Invoice, query["q"]))
     )
     return fetch_page(statement, Invoice.created_at, query)
 

@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.fetching import Page, build_page_schema
 from wasla.invoices import drafts, service
 from wasla.invoices.dates import Schedule

@@ -15,10 +15,10 @@ from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice
 from wasla.links.schemas import ListedType
 from wasla.notes.models import Note
 from wasla.payables.models import Payable, PayableState, PayableType
-from wasla.payables.queries import select_payables
+from wasla.payables.queries import IS_LISTED, select_payables
 from wasla.payments.models import Transaction
 from wasla.payments.queries import select_transactions
-from wasla.search import build_search_text, match_search
+from wasla.search import build_search_text, match_search, match_selected_ids
 from wasla.team.models import Member
 
 # Longer than a 3-D Secure challenge stays open, so the window includes every ordinary capture.
@@ -53,7 +53,7 @@ class SummaryPage:
 
 def select_listed_payables(member: Member, listed_type: ListedType | None) -> Select[Payable]:
     """The rows of Links & Invoices that `member` may see; `listed_type` None selects both types."""
-    statement = select_payables(member, Payable).filter_by(is_listed=True)
+    statement = select_payables(member, Payable).where(IS_LISTED)
     if listed_type is None:
         return statement
     is_invoice = Payable.type == PayableType.INVOICE
@@ -91,8 +91,8 @@ def match_word(member: Member, word: str) -> ColumnElement[bool]:
     )
     return or_(
         match_search(Payable, word),
-        Payable.customer_id.in_(customer_ids),
-        Payable.id.in_(annotated_payable_ids),
+        match_selected_ids(Payable.customer_id, customer_ids),
+        match_selected_ids(Payable.id, annotated_payable_ids),
     )
 
 

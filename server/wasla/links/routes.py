@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.fetching import build_page_schema, fetch_one
 from wasla.links import previews, queries, service
 from wasla.links.models import LinkPreview

@@ -1,8 +1,7 @@
 from typing import Any
 
-from flask_smorest import Blueprint
-
 from wasla.auth.guards import get_current_member, get_current_user, require_member, require_user
+from wasla.blueprints import Blueprint
 from wasla.gateway.interface import BankAccount
 from wasla.merchants import bank_accounts, deletion
 from wasla.merchants.ownership_schemas import (

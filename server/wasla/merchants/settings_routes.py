@@ -1,10 +1,10 @@
 from typing import Any
 
 from flask import request
-from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
 from wasla.auth.guards import get_current_member, require_member, require_user
+from wasla.blueprints import Blueprint
 from wasla.limits import MAX_JSON_BYTES, MAX_LOGO_BYTES
 from wasla.merchants import logos, settings
 from wasla.merchants.models import Merchant

@@ -65,7 +65,18 @@ class Payable(IdempotentEntity, Searchable):
     __tablename__ = "payables"
     __table_args__ = (
         build_idempotency_index("payables"),
-        Index(None, "merchant_id", "is_listed", "created_at", "id"),
+        # Most rows are unlisted charges, which these indexes leave out.
+        *(
+            build_partial_index(
+                f"ix_payables_listed{suffix}",
+                "merchant_id",
+                *columns,
+                "created_at",
+                "id",
+                where="is_listed",
+            )
+            for suffix, columns in (("", ()), ("_by_state", ("state",)), ("_by_type", ("type",)))
+        ),
         Index(None, "state", "expires_at"),
         build_partial_index(
             "ix_payables_customer_id", "customer_id", where="customer_id IS NOT NULL"

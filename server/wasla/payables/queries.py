@@ -1,12 +1,14 @@
 from typing import TypeVar
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, select, text
 
 from wasla.payables.models import Payable, PayableType
 from wasla.team.models import Member
 from wasla.team.permissions import Permission, build_scope_condition, list_permissions
 
 PayableT = TypeVar("PayableT", bound=Payable)
+# SQLite uses a partial index only when the query repeats its condition literally.
+IS_LISTED = text("payables.is_listed")
 
 
 def select_payables(member: Member, model: type[PayableT]) -> Select[PayableT]:

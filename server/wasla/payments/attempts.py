@@ -54,7 +54,9 @@ class AttemptDetails:
     displayed_total: tuple[int, str] | None = None
 
 
-def pay(payable: Payable, details: AttemptDetails, request: IdempotentRequest) -> Transaction:
+def pay_payable(
+    payable: Payable, details: AttemptDetails, request: IdempotentRequest
+) -> Transaction:
     """Attempt to pay `payable`, or resume the attempt that `request` already started.
 
     The returned transaction is still PENDING when the processor did not answer.

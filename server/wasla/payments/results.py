@@ -69,8 +69,9 @@ def record_capture(transaction: Transaction, payment: Payment) -> None:
     transaction.challenge_url = None
     transaction.captured_at = now
     transaction.settlement_amount_minor = payment.settlement_amount_minor
-    transaction.settlement_tip_minor = transaction.convert_to_settlement(transaction.tip_minor)
-    transaction.settlement_tax_minor = transaction.convert_to_settlement(transaction.tax_minor)
+    if not transaction.is_duplicate:  # A duplicate is not a sale, so it adds no tip or VAT.
+        transaction.settlement_tip_minor = transaction.convert_to_settlement(transaction.tip_minor)
+        transaction.settlement_tax_minor = transaction.convert_to_settlement(transaction.tax_minor)
     transaction.settlement_known_fee_minor = transaction.convert_to_settlement(
         transaction.fee_minor + transaction.fx_fee_minor
     )

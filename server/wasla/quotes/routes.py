@@ -1,10 +1,10 @@
 from dataclasses import asdict
 from typing import Any
 
-from flask_smorest import Blueprint
 from marshmallow import fields
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.money.arithmetic import convert_amount
 from wasla.money.fees import FEE_PCT, FX_FEE_PCT, calculate_fees
 from wasla.payables.pricing import price_items, validate_amount_limit

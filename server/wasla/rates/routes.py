@@ -1,10 +1,10 @@
 from typing import Any
 
 from babel.numbers import get_currency_name
-from flask_smorest import Blueprint
 from marshmallow import fields
 
 from wasla.auth.guards import require_user
+from wasla.blueprints import Blueprint
 from wasla.fetching import build_page_schema
 from wasla.formatting import get_currency_label
 from wasla.i18n import get_language

@@ -1,9 +1,8 @@
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.fetching import PageQuerySchema, fetch_one, fetch_page
 from wasla.payments.queries import select_transactions
 from wasla.receipts import service

@@ -1,12 +1,12 @@
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
 from marshmallow import fields
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
 from wasla.gateway.interface import RefundStatus
 from wasla.idempotency import IDEMPOTENCY_KEY_PARAMETER, read_idempotent_request

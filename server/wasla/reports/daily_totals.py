@@ -7,10 +7,8 @@ from sqlalchemy import Engine, Insert, delete, func, insert, select
 from wasla.database import build_insert, db
 from wasla.merchants.models import Merchant
 from wasla.payments.models import Transaction
-from wasla.reports.figures import FIGURE_NAMES, select_payment_figures
+from wasla.reports.figures import FIGURE_NAMES, KEY_NAMES, select_payment_figures
 from wasla.reports.models import DailyTotal
-
-KEY_NAMES = ("merchant_id", "local_date", "store_id", "member_id", "method")
 
 
 @cache

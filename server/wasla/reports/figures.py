@@ -3,7 +3,17 @@
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Date, Interval, Select, case, func, literal, literal_column
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Integer,
+    Interval,
+    Select,
+    case,
+    func,
+    literal,
+    literal_column,
+)
 
 from wasla.database import is_sqlite
 from wasla.merchants.models import Merchant
@@ -16,7 +26,7 @@ REPORTED_FEE = func.coalesce(
 
 # The keys are columns of DailyTotal.
 PAYMENT_FIGURES: dict[str, Any] = {
-    "payment_count": literal_column("1"),
+    "payment_count": literal_column("1", Integer),
     "pending_count": case((Transaction.settlement_fee_minor.is_(None), 1), else_=0),
     "gross_minor": Transaction.settlement_amount_minor,
     "fee_minor": REPORTED_FEE,
@@ -25,9 +35,12 @@ PAYMENT_FIGURES: dict[str, Any] = {
     "tax_minor": Transaction.settlement_tax_minor,
 }
 FIGURE_NAMES = tuple(PAYMENT_FIGURES)
+KEY_NAMES = ("merchant_id", "local_date", "store_id", "member_id", "method")
 
 
-def select_payment_figures(statement: Select[Transaction], merchant: Merchant) -> Select[Any]:
+def select_payment_figures(
+    statement: Select[Transaction], merchant: Merchant, sign: int = 1
+) -> Select[Any]:
     """Return one row, shaped like a DailyTotal, per captured payment of `statement`."""
     return statement.where(Transaction.captured_at.is_not(None)).with_only_columns(
         Transaction.merchant_id,
@@ -35,7 +48,7 @@ def select_payment_figures(statement: Select[Transaction], merchant: Merchant) -
         Transaction.store_id,
         Transaction.member_id,
         Transaction.method,
-        *(expression.label(name) for name, expression in PAYMENT_FIGURES.items()),
+        *((expression * sign).label(name) for name, expression in PAYMENT_FIGURES.items()),
     )
 
 

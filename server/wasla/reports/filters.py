@@ -5,14 +5,14 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select, text
-from sqlalchemy.orm import aliased
 
+from wasla.database import db
 from wasla.merchants.models import Merchant
 from wasla.notes.models import Note
 from wasla.payments.models import PaymentMethod, Transaction, TransactionState
 from wasla.payments.queries import select_transactions
 from wasla.reports.models import UNCOMMON_STATE_CONDITION
-from wasla.search import match_search
+from wasla.search import MAX_CANDIDATE_COUNT, match_search
 from wasla.team.models import Member
 
 
@@ -83,13 +83,14 @@ def apply_column_filters(
 
 def match_notes(merchant_id: UUID, query: str) -> ColumnElement[bool]:
     """Return the condition that a note on the transaction, or on its source, matches `query`."""
-    noted = aliased(Transaction)
-    return Transaction.id.in_(
-        select(noted.id)
-        .join(Note, Note.payable_id == noted.source_id)
-        .where(
-            Note.merchant_id == merchant_id,
-            or_(Note.transaction_id.is_(None), Note.transaction_id == noted.id),
-            match_search(Note, query),
-        )
+    notes = select(Note.payable_id).where(
+        Note.merchant_id == merchant_id, match_search(Note, query)
     )
+    has_note = notes.where(
+        Note.payable_id == Transaction.source_id,
+        or_(Note.transaction_id.is_(None), Note.transaction_id == Transaction.id),
+    ).exists()
+    source_ids = db.session.scalars(notes.limit(MAX_CANDIDATE_COUNT)).all()
+    if len(source_ids) == MAX_CANDIDATE_COUNT:
+        return has_note
+    return Transaction.source_id.in_(source_ids) & has_note

@@ -1,10 +1,10 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from wasla.database import Base
+from wasla.database import Base, build_partial_index
 from wasla.payments.models import PaymentMethod, Transaction
 
 UNCOMMON_STATE_CONDITION = "state != 'succeeded'"
@@ -18,14 +18,13 @@ for filter_column in (Transaction.store_id, Transaction.member_id, Transaction.m
         Transaction.created_at,
         Transaction.id,
     )
-Index(
+build_partial_index(
     "ix_transactions_by_state",
     Transaction.merchant_id,
     Transaction.state,
     Transaction.created_at,
     Transaction.id,
-    sqlite_where=text(UNCOMMON_STATE_CONDITION),
-    postgresql_where=text(UNCOMMON_STATE_CONDITION),
+    where=UNCOMMON_STATE_CONDITION,
 )
 
 

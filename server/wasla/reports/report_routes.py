@@ -1,9 +1,9 @@
 from typing import Any
 
 from flask import Response, stream_with_context
-from flask_smorest import Blueprint
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.reports import totals
 from wasla.reports.export import generate_csv
 from wasla.reports.filters import TransactionFilter

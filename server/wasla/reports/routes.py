@@ -3,10 +3,10 @@ from uuid import UUID
 
 import msgspec
 from flask import Response
-from flask_smorest import Blueprint
 from sqlalchemy.orm import Bundle
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.fetching import Page
 from wasla.payments.models import Transaction
 from wasla.reports import queries

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import Any
 
-from sqlalchemy import Subquery, func, or_, select, union_all
+from sqlalchemy import Select, Subquery, func, or_, select, union_all
 
 from wasla.database import db
 from wasla.gateway.interface import RefundStatus
-from wasla.payments.models import Transaction
+from wasla.payments.models import Transaction, TransactionState
 from wasla.refunds.models import Refund
-from wasla.reports.figures import FIGURE_NAMES, select_payment_figures
+from wasla.reports.figures import FIGURE_NAMES, KEY_NAMES, select_payment_figures
 from wasla.reports.filters import (
     TransactionFilter,
     get_day_end,
@@ -46,12 +46,25 @@ def calculate_summary(member: Member, filters: TransactionFilter) -> dict[str, A
 
 def select_figures(member: Member, filters: TransactionFilter) -> Subquery:
     """Return DailyTotal rows, or one row per payment when `filters` needs a column they lack."""
-    if filters.q or filters.state or filters.customer_id or filters.source_id:
-        statements = select_filtered_transactions(member, filters)
-        payments = (select_payment_figures(part, member.merchant) for part in statements)
-        return union_all(*payments).subquery()
+    is_summed_by_day = not (filters.q or filters.customer_id or filters.source_id)
+    if is_summed_by_day and filters.state is None:
+        return select_daily_totals(member, filters).subquery()
+    if is_summed_by_day and filters.state is TransactionState.SUCCEEDED:
+        # Most payments are in this state, so subtracting the others reads far fewer rows.
+        refunded_payments = (
+            select_payment_figures(part, member.merchant, sign=-1)
+            for state in (TransactionState.REFUNDED, TransactionState.PARTIALLY_REFUNDED)
+            for part in select_filtered_transactions(member, replace(filters, state=state))
+        )
+        return union_all(select_daily_totals(member, filters), *refunded_payments).subquery()
+    statements = select_filtered_transactions(member, filters)
+    return union_all(
+        *(select_payment_figures(part, member.merchant) for part in statements)
+    ).subquery()
 
-    statement = select(DailyTotal).where(
+
+def select_daily_totals(member: Member, filters: TransactionFilter) -> Select[Any]:
+    statement = select(*(getattr(DailyTotal, name) for name in KEY_NAMES + FIGURE_NAMES)).where(
         build_scope_condition(
             member, DailyTotal.merchant_id, DailyTotal.store_id, DailyTotal.member_id
         )
@@ -63,13 +76,18 @@ def select_figures(member: Member, filters: TransactionFilter) -> Subquery:
         statement = statement.where(DailyTotal.local_date >= filters.from_date)
     if filters.to_date:
         statement = statement.where(DailyTotal.local_date <= filters.to_date)
-    return statement.subquery()
+    return statement
 
 
 def sum_groups(figures: Subquery, *key_names: str) -> list[Figures]:
     keys = [figures.c[name] for name in key_names]
     sums = [func.sum(figures.c[name]).label(name) for name in FIGURE_NAMES]
-    rows = db.session.execute(select(*keys, *sums).group_by(*keys).order_by(*keys))
+    rows = db.session.execute(
+        select(*keys, *sums)
+        .group_by(*keys)
+        .having(func.sum(figures.c.payment_count) > 0)
+        .order_by(*keys)
+    )
     return [dict(row) for row in rows.mappings()]
 
 

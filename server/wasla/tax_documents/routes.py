@@ -2,11 +2,11 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response
-from flask_smorest import Blueprint
 from marshmallow import fields
 from sqlalchemy import or_
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.errors import FieldError
 from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
 from wasla.i18n import _

@@ -2,9 +2,9 @@ from typing import Any
 from uuid import UUID
 
 from flask import request
-from flask_smorest import Blueprint
 
 from wasla.auth.guards import get_current_member, require_member
+from wasla.blueprints import Blueprint
 from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
 from wasla.limits import limiter
 from wasla.team import service

@@ -1,8 +1,8 @@
 from flask import current_app, request
-from flask_smorest import Blueprint
 from standardwebhooks import Webhook, WebhookVerificationError
 from werkzeug.exceptions import BadRequest
 
+from wasla.blueprints import Blueprint
 from wasla.limits import MEGABYTE
 from wasla.webhooks.service import process_event
 
