@@ -531,9 +531,25 @@ def upgrade() -> None:
             postgresql_where=sa.text("due_date IS NOT NULL"),
         )
         batch_op.create_index(
-            batch_op.f("ix_payables_merchant_id_is_listed_created_at_id"),
-            ["merchant_id", "is_listed", "created_at", "id"],
+            "ix_payables_listed",
+            ["merchant_id", "created_at", "id"],
             unique=False,
+            sqlite_where=sa.text("is_listed"),
+            postgresql_where=sa.text("is_listed"),
+        )
+        batch_op.create_index(
+            "ix_payables_listed_by_state",
+            ["merchant_id", "state", "created_at", "id"],
+            unique=False,
+            sqlite_where=sa.text("is_listed"),
+            postgresql_where=sa.text("is_listed"),
+        )
+        batch_op.create_index(
+            "ix_payables_listed_by_type",
+            ["merchant_id", "type", "created_at", "id"],
+            unique=False,
+            sqlite_where=sa.text("is_listed"),
+            postgresql_where=sa.text("is_listed"),
         )
         batch_op.create_index(
             "ix_payables_next_issue_date",
@@ -1199,7 +1215,21 @@ def downgrade() -> None:
             sqlite_where=sa.text("next_issue_date IS NOT NULL"),
             postgresql_where=sa.text("next_issue_date IS NOT NULL"),
         )
-        batch_op.drop_index(batch_op.f("ix_payables_merchant_id_is_listed_created_at_id"))
+        batch_op.drop_index(
+            "ix_payables_listed_by_type",
+            sqlite_where=sa.text("is_listed"),
+            postgresql_where=sa.text("is_listed"),
+        )
+        batch_op.drop_index(
+            "ix_payables_listed_by_state",
+            sqlite_where=sa.text("is_listed"),
+            postgresql_where=sa.text("is_listed"),
+        )
+        batch_op.drop_index(
+            "ix_payables_listed",
+            sqlite_where=sa.text("is_listed"),
+            postgresql_where=sa.text("is_listed"),
+        )
         batch_op.drop_index(
             "ix_payables_invoice_totals",
             sqlite_where=sa.text("due_date IS NOT NULL"),

@@ -6,7 +6,6 @@ from uuid import UUID
 
 from flask import Blueprint, Response, request
 from flask_limiter import RateLimitExceeded
-from marshmallow import ValidationError
 
 from wasla.blueprints import ArgumentsParser
 from wasla.checkout import service
@@ -18,10 +17,8 @@ from wasla.checkout.tips import parse_tip, quote_tip
 from wasla.database import db
 from wasla.errors import (
     ApiError,
-    ErrorResponse,
     ForbiddenError,
     NotFoundError,
-    render_validation_error,
 )
 from wasla.gateway.interface import GatewayUnavailableError
 from wasla.i18n import _
@@ -49,11 +46,6 @@ def add_public_headers(response: Response) -> Response:
 def refuse_preview_writes() -> None:
     if request.method == "POST" and "preview" in request.args:
         raise ForbiddenError("preview", _("This is a preview. Payments are turned off."))
-
-
-@blueprint.errorhandler(ValidationError)
-def render_invalid_body(error: ValidationError) -> ErrorResponse:
-    return render_validation_error({"json": error.messages})
 
 
 def fetch_payable(token: str) -> Payable:
