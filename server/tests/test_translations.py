@@ -11,20 +11,32 @@ SOURCE_PATTERNS = [("**.py", "python"), ("**.html", "jinja2"), ("**.txt", "jinja
 ARABIC_PLURAL_FORM_COUNT = 6
 
 
+def read_messages(path):
+    with path.open("rb") as catalog_file:
+        return [message for message in read_po(catalog_file, locale="ar") if message.id]
+
+
 @pytest.fixture(scope="module")
 def arabic_messages():
-    messages = []
-    for path in ARABIC_CATALOG_DIRECTORY.glob("*.po"):
-        with path.open("rb") as catalog_file:
-            messages += [message for message in read_po(catalog_file, locale="ar") if message.id]
-    return messages
+    paths = ARABIC_CATALOG_DIRECTORY.glob("*.po")
+    return [message for path in paths for message in read_messages(path)]
 
 
-def test_every_message_has_an_arabic_translation(arabic_messages):
+@pytest.fixture(scope="module")
+def used_ids():
+    return {entry[2] for entry in extract_from_dir(PACKAGE_DIRECTORY, SOURCE_PATTERNS)}
+
+
+def test_every_message_has_an_arabic_translation(arabic_messages, used_ids):
     translated_ids = {message.id for message in arabic_messages if message.string}
-    used_ids = {entry[2] for entry in extract_from_dir(PACKAGE_DIRECTORY, SOURCE_PATTERNS)}
 
     assert used_ids - translated_ids == set()
+
+
+def test_every_translation_is_used(arabic_messages, used_ids):
+    schema_ids = {message.id for message in read_messages(ARABIC_CATALOG_DIRECTORY / "schemas.po")}
+
+    assert {message.id for message in arabic_messages} - used_ids - schema_ids == set()
 
 
 def test_no_message_is_translated_twice(arabic_messages):

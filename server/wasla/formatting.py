@@ -1,7 +1,9 @@
-"""Amounts and dates as users read them, in the current language and in Latin digits."""
+"""Amounts, dates and rows as users read them, in the current language and in Latin digits."""
 
+from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from typing import Literal
 from zoneinfo import ZoneInfo
 
 from babel import dates
@@ -10,6 +12,20 @@ from wasla.i18n import get_language
 from wasla.money.currencies import ARABIC_SYMBOLS, EXPONENTS
 
 MINUS_SIGN = "\N{MINUS SIGN}"
+
+
+@dataclass(frozen=True)
+class SummaryRow:
+    """A label and its value, on a page, in an email or in a PDF."""
+
+    label: str
+    value: str
+    # On a page, "divided" draws a rule above the row.
+    style: Literal["", "divided", "total"] = ""
+
+    @property
+    def is_total(self) -> bool:
+        return self.style == "total"
 
 
 def format_amount(amount_minor: int, currency: str) -> str:
@@ -43,3 +59,14 @@ def format_date(value: date) -> str:
 def format_date_time(value: datetime, time_zone: ZoneInfo) -> str:
     pattern = "d MMM y، h:mm a" if get_language() == "ar" else "d MMM y, h:mm a"
     return dates.format_datetime(value, pattern, tzinfo=time_zone, locale=get_language())
+
+
+def isolate_text(text: str) -> str:
+    """In Arabic, keep the direction of `text` from reordering what surrounds it."""
+    if get_language() != "ar":
+        return text
+    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
+
+
+def append_percentage(label: str, percentage: Decimal) -> str:
+    return f"{label} {isolate_text(format_percentage(percentage))}"

@@ -1,6 +1,6 @@
 """The pages that a payer sees: card fields, wallet sheets and the 3-D Secure challenge.
 
-`docs/checkout.md` defines their URLs and messages.
+`docs/processor.md` defines their URLs and messages.
 """
 
 from typing import Any

@@ -9,9 +9,10 @@ from flask_limiter import RateLimitExceeded
 
 from wasla.blueprints import ArgumentsParser
 from wasla.checkout import service
-from wasla.checkout.payers import read_payer
-from wasla.checkout.queries import find_payable_by_token, has_attempt_with_key
-from wasla.checkout.rendering import PUBLIC_HEADERS, render_public_page
+from wasla.checkout.cookies import read_payer
+from wasla.checkout.panels import is_preview
+from wasla.checkout.queries import has_attempt_with_key
+from wasla.checkout.rendering import render_public_page
 from wasla.checkout.schemas import AttemptCreateSchema, AttemptSchema, TipQuoteSchema
 from wasla.checkout.tips import parse_tip, quote_tip
 from wasla.database import db
@@ -24,8 +25,8 @@ from wasla.gateway.interface import GatewayUnavailableError
 from wasla.i18n import _
 from wasla.idempotency import read_idempotent_request
 from wasla.limits import limiter
-from wasla.payables.models import Payable
 from wasla.payables.pricing import validate_amount_limit
+from wasla.payables.queries import fetch_payable_by_token, find_payable_by_token
 from wasla.payments import attempts
 from wasla.payments.models import Transaction, TransactionState
 
@@ -36,23 +37,10 @@ FAILURE_SCOPE = "payment-failures"
 blueprint = Blueprint("checkout_attempts", __name__, url_prefix="/p/<token>")
 
 
-@blueprint.after_request
-def add_public_headers(response: Response) -> Response:
-    response.headers.update(PUBLIC_HEADERS)
-    return response
-
-
 @blueprint.before_request
 def refuse_preview_writes() -> None:
-    if request.method == "POST" and "preview" in request.args:
+    if request.method == "POST" and is_preview():
         raise ForbiddenError("preview", _("This is a preview. Payments are turned off."))
-
-
-def fetch_payable(token: str) -> Payable:
-    payable = find_payable_by_token(token)
-    if payable is None:
-        raise NotFoundError
-    return payable
 
 
 def find_attempt(token: str, attempt_id: UUID) -> Transaction | None:
@@ -90,14 +78,14 @@ def report_outcome(attempt: Transaction) -> Any:
 
 @blueprint.post("/opened")
 def mark_opened(token: str) -> Response:
-    service.mark_opened(fetch_payable(token))
+    service.mark_opened(fetch_payable_by_token(token))
     return Response(status=204)
 
 
 @blueprint.get("/tip")
 def get_tip_quote(token: str) -> Any:
-    payable = fetch_payable(token)
-    if not (payable.accepts_payment or "preview" in request.args):
+    payable = fetch_payable_by_token(token)
+    if not (payable.accepts_payment or is_preview()):
         raise NotFoundError
     quote = quote_tip(payable, parse_tip(request.args.get("amount", ""), payable.currency))
     validate_amount_limit(quote.amount_minor, payable.currency)
@@ -109,7 +97,7 @@ def get_tip_quote(token: str) -> Any:
     FAILURES_PER_ADDRESS, FAILURE_SCOPE, deduct_when=reports_failure, exempt_when=is_replay
 )
 def start_attempt(token: str) -> Any:
-    payable, payer = fetch_payable(token), read_payer()
+    payable, payer = fetch_payable_by_token(token), read_payer()
     if payer is None:
         message = _("Allow cookies for this page, then reload it to pay.")
         raise ApiError("cookies_required", message)

@@ -1,4 +1,3 @@
-import re
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -8,14 +7,6 @@ from wasla.clock import get_utc_now
 from wasla.database import db
 from wasla.payables.models import Payable
 from wasla.payments.models import Transaction, TransactionState
-
-TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-]+")
-
-
-def find_payable_by_token(token: str) -> Payable | None:
-    if not TOKEN_PATTERN.fullmatch(token):
-        return None
-    return db.session.scalar(select(Payable).filter_by(token=token))
 
 
 def find_current_attempt(payable: Payable, payer: Payer) -> Transaction | None:

@@ -1,4 +1,4 @@
-"""Rendering of public pages, with the security headers that all of them share."""
+"""Rendering of public pages, with the branding and the Content Security Policy that they share."""
 
 import gzip
 import secrets
@@ -10,14 +10,6 @@ from flask import Response, current_app, render_template, request
 from wasla.i18n import get_language
 from wasla.merchants.branding import choose_text_color
 from wasla.merchants.models import DEFAULT_BRAND_COLOR, Merchant
-
-PUBLIC_HEADERS = {
-    "Cache-Control": "no-store",
-    # The URL is the credential, so it must reach neither the processor nor a search index.
-    "Referrer-Policy": "no-referrer",
-    "X-Robots-Tag": "noindex, nofollow",
-    "X-Content-Type-Options": "nosniff",
-}
 
 
 def get_processor_origin() -> str:
@@ -67,7 +59,7 @@ def render_public_page(
         other_language_url=build_page_url(lang="en" if get_language() == "ar" else "ar"),
         **context,
     )
-    response = Response(html, status, PUBLIC_HEADERS)
+    response = Response(html, status)
     response.headers["Content-Security-Policy"] = build_content_security_policy(
         style_nonce, frame_ancestors
     )

@@ -1,33 +1,16 @@
 """The items and totals that the payment page, the receipt page and the receipt email list."""
 
-from dataclasses import dataclass
-from decimal import Decimal
-from typing import Literal
-
-from wasla.formatting import format_amount, format_money, format_percentage
-from wasla.i18n import _, get_language
+from wasla.formatting import (
+    SummaryRow,
+    append_percentage,
+    format_amount,
+    format_money,
+    isolate_text,
+)
+from wasla.i18n import _
 from wasla.money.totals import DiscountType
 from wasla.payables.models import LineItem, Payable
 from wasla.payments.models import Transaction
-
-
-@dataclass(frozen=True)
-class SummaryRow:
-    label: str
-    value: str
-    # "divided" draws a rule above the row.
-    style: Literal["", "divided", "total"] = ""
-
-
-def isolate_text(text: str) -> str:
-    """In Arabic, keep the direction of `text` from reordering what surrounds it."""
-    if get_language() != "ar":
-        return text
-    return f"\N{FIRST STRONG ISOLATE}{text}\N{POP DIRECTIONAL ISOLATE}"
-
-
-def append_percentage(label: str, percentage: Decimal) -> str:
-    return f"{label} {isolate_text(format_percentage(percentage))}"
 
 
 def build_item_row(item: LineItem, currency: str) -> SummaryRow:

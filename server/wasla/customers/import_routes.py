@@ -1,7 +1,6 @@
 from os import SEEK_END
 from typing import Any
 
-from flask import request
 from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
@@ -11,21 +10,16 @@ from wasla.customers.contacts import Contact
 from wasla.customers.csv_file import read_contacts
 from wasla.customers.importing import ImportReport, import_contacts
 from wasla.customers.schemas import ContactImportSchema, ImportFileSchema, ImportReportSchema
-from wasla.limits import MAX_IMPORT_BYTES, MAX_JSON_BYTES
+from wasla.limits import MAX_IMPORT_BYTES
 from wasla.team.permissions import Permission, require_permission
+from wasla.uploads import allow_upload
 
 blueprint = Blueprint("customer_import", __name__, url_prefix="/customers")
 
 
-@blueprint.before_request
-def raise_body_limit_for_file() -> None:
-    if request.endpoint == "customer_import.import_file":
-        # The margin holds the multipart headers.
-        request.max_content_length = MAX_IMPORT_BYTES + MAX_JSON_BYTES
-
-
 @blueprint.post("/import")
 @require_member
+@allow_upload(MAX_IMPORT_BYTES)
 @blueprint.arguments(ImportFileSchema, location="files")
 @blueprint.response(200, ImportReportSchema)
 def import_file(files: dict[str, FileStorage]) -> ImportReport:

@@ -53,9 +53,9 @@ def validate_phone(text: str | None, country: Country) -> str | None:
 
 def build_duplicate_email_error(member: Member, email: str) -> FieldError:
     """Name the other customer only if `member` may see them."""
-    existing = db.session.scalar(select_customers(member).where(Customer.email == email))
-    if existing:
-        message = _("%(name)s already has this email.", name=existing.name)
+    other_customer = db.session.scalar(select_customers(member).where(Customer.email == email))
+    if other_customer:
+        message = _("%(name)s already has this email.", name=other_customer.name)
     else:
         message = _("Another customer already has this email. Leave it out, or ask a manager.")
     return FieldError("email", message, "duplicate_email")

@@ -2,7 +2,7 @@ from typing import Any
 from urllib.parse import unquote
 from uuid import UUID, uuid4
 
-from flask import Response, request
+from flask import Response
 
 from wasla.auth.guards import get_current_member, require_member
 from wasla.blueprints import Blueprint
@@ -12,20 +12,14 @@ from wasla.invoices.models import Attachment
 from wasla.invoices.queries import fetch_attachment, fetch_invoice
 from wasla.invoices.schemas import AttachmentSchema, AttachmentUploadSchema, ClientIdSchema
 from wasla.limits import MAX_ATTACHMENT_BYTES
-
-# Room for the multipart boundary and headers around a file of the maximum size.
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
+from wasla.uploads import allow_upload
 
 blueprint = Blueprint("attachments", __name__, url_prefix="/invoices/<uuid:invoice_id>/attachments")
 
 
-@blueprint.before_request
-def raise_body_limit() -> None:
-    request.max_content_length = MAX_ATTACHMENT_BYTES + MULTIPART_OVERHEAD_BYTES
-
-
 @blueprint.post("")
 @require_member
+@allow_upload(MAX_ATTACHMENT_BYTES)
 @blueprint.arguments(ClientIdSchema, location="query")
 @blueprint.arguments(AttachmentUploadSchema, location="files")
 @blueprint.response(201, AttachmentSchema)

@@ -14,5 +14,4 @@ def send_attachment(attachment: Attachment) -> Response:
         conditional=False,
     )
     response.headers["Cache-Control"] = "private, no-store"
-    response.headers["X-Content-Type-Options"] = "nosniff"
     return response

@@ -1,12 +1,11 @@
-from wasla.checkout.summary import isolate_text
 from wasla.database import db
-from wasla.formatting import format_date, format_money
+from wasla.formatting import SummaryRow, format_date, format_money, isolate_text
 from wasla.i18n import _, ngettext
 from wasla.invoices.dates import get_local_today
 from wasla.invoices.models import Invoice, Reminder
-from wasla.invoices.queries import INVOICE_EMAIL_KIND, REMINDER_EMAIL_KIND
+from wasla.invoices.queries import INVOICE_EMAIL, REMINDER_EMAIL
 from wasla.invoices.reminders import is_deliverable
-from wasla.mail.content import EmailAttachment, EmailButton, EmailContent, EmailRow
+from wasla.mail.content import EmailAttachment, EmailButton, EmailContent
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import register_composer
 from wasla.payables.models import PayableState
@@ -30,9 +29,9 @@ def get_document(invoice: Invoice) -> TaxDocument:
     return document
 
 
-def list_item_rows(invoice: Invoice) -> list[EmailRow]:
+def list_item_rows(invoice: Invoice) -> list[SummaryRow]:
     rows = [
-        EmailRow(
+        SummaryRow(
             f"{item.qty:,} × {isolate_text(item.name)}",
             format_money(item.total_minor, invoice.currency),
         )
@@ -41,7 +40,7 @@ def list_item_rows(invoice: Invoice) -> list[EmailRow]:
     if other_items := invoice.items[MAX_ITEM_ROW_COUNT:]:
         label = ngettext("%(num)s more item", "%(num)s more items", len(other_items))
         total_minor = sum(item.total_minor for item in other_items)
-        rows.append(EmailRow(label, format_money(total_minor, invoice.currency)))
+        rows.append(SummaryRow(label, format_money(total_minor, invoice.currency)))
     return rows
 
 
@@ -69,7 +68,7 @@ def describe_due_date(invoice: Invoice) -> str:
     )
 
 
-@register_composer(INVOICE_EMAIL_KIND)
+@register_composer(INVOICE_EMAIL)
 def compose_invoice_email(email: OutboxEmail) -> EmailContent | None:
     invoice = db.session.get_one(Invoice, email.resource_id)
     if invoice.state is PayableState.VOID:
@@ -102,7 +101,7 @@ def compose_invoice_email(email: OutboxEmail) -> EmailContent | None:
     )
 
 
-@register_composer(REMINDER_EMAIL_KIND)
+@register_composer(REMINDER_EMAIL)
 def compose_reminder_email(email: OutboxEmail) -> EmailContent | None:
     reminder = db.session.get_one(Reminder, email.resource_id)
     if not is_deliverable(reminder):
@@ -123,7 +122,7 @@ def compose_reminder_email(email: OutboxEmail) -> EmailContent | None:
                 seller=isolate_text(document.content.seller.name),
             ),
         ],
-        rows=[*list_reference_rows(document), EmailRow(_("Amount to pay"), amount, is_total=True)],
+        rows=[*list_reference_rows(document), SummaryRow(_("Amount to pay"), amount, "total")],
         button=build_button(invoice),
         footnote=_("If you have already paid, please ignore this reminder."),
     )

@@ -3,7 +3,7 @@
 from wasla.clock import get_utc_now
 from wasla.customers.models import Customer
 from wasla.invoices.models import Invoice
-from wasla.invoices.queries import INVOICE_EMAIL_KIND
+from wasla.invoices.queries import INVOICE_EMAIL
 from wasla.invoices.reminders import schedule_reminders
 from wasla.mail.outbox import queue_email
 from wasla.payables.models import PayableState
@@ -30,7 +30,7 @@ def update_search_text(invoice: Invoice) -> None:
 
 def queue_invoice_email(invoice: Invoice) -> None:
     queue_email(
-        INVOICE_EMAIL_KIND,
+        INVOICE_EMAIL,
         merchant_id=invoice.merchant_id,
         resource_id=invoice.id,
         to_email=invoice.delivery_email,

@@ -3,10 +3,9 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func, select, update
-from sqlalchemy.exc import NoResultFound
 
 from wasla.database import db, lock_row
-from wasla.errors import ConflictError, FieldError, NotFoundError
+from wasla.errors import ConflictError, FieldError
 from wasla.fetching import Page, fetch_one, fetch_page
 from wasla.i18n import _
 from wasla.invoices.models import Attachment, Invoice
@@ -17,8 +16,8 @@ from wasla.payables.queries import IS_LISTED, select_payables
 from wasla.search import match_search
 from wasla.team.models import Member
 
-INVOICE_EMAIL_KIND = "invoice"
-REMINDER_EMAIL_KIND = "invoice_reminder"
+INVOICE_EMAIL = "invoice"
+REMINDER_EMAIL = "invoice_reminder"
 
 
 def fetch_invoice(member: Member, invoice_id: UUID) -> Invoice:
@@ -43,23 +42,12 @@ def fetch_attachment(invoice: Invoice, attachment_id: UUID) -> Attachment:
     return fetch_one(select(Attachment).filter_by(invoice_id=invoice.id), attachment_id)
 
 
-def lock_invoice(invoice: Invoice) -> None:
-    try:
-        lock_row(invoice)
-    except NoResultFound as error:  # A concurrent request deleted the draft.
-        raise NotFoundError from error
-
-
-def require_draft(invoice: Invoice) -> None:
+def lock_draft(invoice: Invoice) -> None:
+    """Lock `invoice`, and raise unless it is a draft. Send takes the same lock."""
+    lock_row(invoice)
     if invoice.state is not PayableState.DRAFT:
         message = _("Only a draft can be changed. Duplicate this invoice to make changes.")
         raise ConflictError("not_a_draft", message)
-
-
-def lock_draft(invoice: Invoice) -> None:
-    """Lock `invoice`, and raise unless it is a draft. Send takes the same lock."""
-    lock_invoice(invoice)
-    require_draft(invoice)
 
 
 def lock_attachments(member: Member, attachment_ids: list[UUID]) -> list[Attachment]:
@@ -96,6 +84,6 @@ def list_invoice_emails(invoice: Invoice) -> Sequence[OutboxEmail]:
     """Return the email of Send, followed by those of each resend."""
     return db.session.scalars(
         select(OutboxEmail)
-        .filter_by(resource_id=invoice.id, kind=INVOICE_EMAIL_KIND)
+        .filter_by(resource_id=invoice.id, kind=INVOICE_EMAIL)
         .order_by(OutboxEmail.created_at)
     ).all()

@@ -6,7 +6,7 @@ from wasla.clock import get_utc_now
 from wasla.database import db, lock_row
 from wasla.invoices.dates import calculate_reminder_time
 from wasla.invoices.models import Invoice, Reminder, ReminderStatus
-from wasla.invoices.queries import REMINDER_EMAIL_KIND
+from wasla.invoices.queries import REMINDER_EMAIL
 from wasla.mail.outbox import queue_email
 
 BATCH_SIZE = 500
@@ -41,7 +41,7 @@ def queue_reminder(reminder: Reminder) -> None:
     # An overlapping run may have queued it, or a payment cancelled it, since the scan.
     if reminder.email_id is None and reminder.cancelled_at is None:
         reminder.email = queue_email(
-            REMINDER_EMAIL_KIND,
+            REMINDER_EMAIL,
             merchant_id=reminder.merchant_id,
             resource_id=reminder.id,
             to_email=reminder.invoice.delivery_email,

@@ -11,9 +11,8 @@ from wasla.invoices.details import TimelineEventType
 from wasla.invoices.models import ManualPaymentMethod, ReminderStatus
 from wasla.limits import MAX_ATTACHMENT_COUNT
 from wasla.mail.models import EmailStatus
-from wasla.payables.documents import DocumentInputSchema
 from wasla.payables.models import PayableState
-from wasla.payables.schemas import DocumentSchema, PayableSchema
+from wasla.payables.schemas import DocumentInputSchema, DocumentSchema, PayableSchema
 from wasla.schemas import ApiSchema, Between, Choice, Text
 
 MAX_RECURRENCE_COUNT = 520

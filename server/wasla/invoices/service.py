@@ -5,7 +5,7 @@ from datetime import timedelta
 from sqlalchemy import select, update
 
 from wasla.clock import get_utc_now
-from wasla.database import db
+from wasla.database import db, lock_row
 from wasla.errors import ConflictError, FieldError
 from wasla.i18n import _
 from wasla.invoices.dates import Recurrence, get_local_today
@@ -17,7 +17,7 @@ from wasla.invoices.issuing import (
     update_search_text,
 )
 from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice, ManualPaymentMethod
-from wasla.invoices.queries import list_invoice_emails, lock_invoice
+from wasla.invoices.queries import list_invoice_emails
 from wasla.invoices.reminders import cancel_reminders
 from wasla.invoices.series import start_series
 from wasla.merchants.models import TIME_ZONES, Merchant
@@ -47,7 +47,7 @@ def require_issued(invoice: Invoice) -> None:
 def send_invoice(invoice: Invoice) -> None:
     """Send a draft, or start its series. An invoice that was sent already stays unchanged."""
     get_rates()  # A cache miss calls the processor, which must not happen under the lock.
-    lock_invoice(invoice)
+    lock_row(invoice)
     require_not_void(invoice)
     if invoice.state is PayableState.DRAFT:
         send_draft(invoice)
@@ -71,7 +71,7 @@ def send_draft(invoice: Invoice) -> None:
 
 def resend_invoice(invoice: Invoice) -> None:
     require_payments_enabled(invoice.merchant)
-    lock_invoice(invoice)
+    lock_row(invoice)
     require_issued(invoice)
     window_start = get_utc_now() - timedelta(days=1)
     email_count = sum(email.created_at > window_start for email in list_invoice_emails(invoice))
@@ -87,7 +87,7 @@ def resend_invoice(invoice: Invoice) -> None:
 
 def void_invoice(invoice: Invoice) -> None:
     """Void an unpaid invoice. For a template this stops future children only. Idempotent."""
-    lock_invoice(invoice)
+    lock_row(invoice)
     if invoice.state is not PayableState.VOID:
         void_payable(invoice)
         invoice.voided_at = get_utc_now()
@@ -101,7 +101,7 @@ def mark_invoice_paid(invoice: Invoice, method: ManualPaymentMethod) -> None:
 
     Repeating the request with the same `method` changes nothing.
     """
-    lock_invoice(invoice)
+    lock_row(invoice)
     require_issued(invoice)
     if invoice.manual_payment_method is not method:
         lock_unpaid_payable(invoice)

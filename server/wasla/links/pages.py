@@ -3,8 +3,8 @@ from uuid import UUID
 
 from flask import Blueprint, Response, request
 
-from wasla.checkout.pages import is_preview, render_form
-from wasla.checkout.rendering import PUBLIC_HEADERS, render_public_page
+from wasla.checkout.panels import is_preview, render_form
+from wasla.checkout.rendering import render_public_page
 from wasla.checkout.schemas import TipQuoteSchema
 from wasla.checkout.tips import parse_tip, quote_tip
 from wasla.errors import NotFoundError
@@ -23,10 +23,10 @@ def show_link_preview(preview_id: UUID) -> Response:
 
 
 @blueprint.get("/tip")
-def get_preview_tip_quote(preview_id: UUID) -> tuple[Any, dict[str, str]]:
+def get_preview_tip_quote(preview_id: UUID) -> Any:
     """The page's script calls this, relative to its own path, for a typed tip."""
     link = find_previewed_link(preview_id)
     if link is None:
         raise NotFoundError
     quote = quote_tip(link, parse_tip(request.args.get("amount", ""), link.currency))
-    return TipQuoteSchema().dump(quote), PUBLIC_HEADERS
+    return TipQuoteSchema().dump(quote)

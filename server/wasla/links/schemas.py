@@ -6,9 +6,8 @@ from marshmallow import fields
 
 from wasla.fetching import PageQuerySchema
 from wasla.invoices.schemas import InvoiceRowFieldsSchema
-from wasla.payables.documents import DocumentInputSchema
 from wasla.payables.models import PayableState
-from wasla.payables.schemas import DocumentSchema, PayableSchema
+from wasla.payables.schemas import DocumentInputSchema, DocumentSchema, PayableSchema
 from wasla.payments.schemas import TransactionSummarySchema
 from wasla.schemas import ApiSchema, Choice, NoteText, Text
 

@@ -2,14 +2,8 @@
 
 from dataclasses import dataclass, field
 
+from wasla.formatting import SummaryRow
 from wasla.merchants.models import Merchant
-
-
-@dataclass(frozen=True)
-class EmailRow:
-    label: str
-    value: str
-    is_total: bool = False
 
 
 @dataclass(frozen=True)
@@ -35,7 +29,7 @@ class EmailContent:
     # An amount or a code, in large type.
     highlight: str = ""
     paragraphs: list[str] = field(default_factory=list)
-    rows: list[EmailRow] = field(default_factory=list)
+    rows: list[SummaryRow] = field(default_factory=list)
     button: EmailButton | None = None
     footnote: str = ""
     attachments: list[EmailAttachment] = field(default_factory=list)

@@ -1,11 +1,10 @@
 from typing import Any
 
-from flask import request
 from werkzeug.datastructures import FileStorage
 
 from wasla.auth.guards import get_current_member, require_member, require_user
 from wasla.blueprints import Blueprint
-from wasla.limits import MAX_JSON_BYTES, MAX_LOGO_BYTES
+from wasla.limits import MAX_LOGO_BYTES
 from wasla.merchants import logos, settings
 from wasla.merchants.models import Merchant
 from wasla.merchants.schemas import (
@@ -20,6 +19,7 @@ from wasla.money.fees import FEE_PCT, FIXED_FEES_MINOR, FX_FEE_PCT
 from wasla.team.models import Member
 from wasla.team.permissions import Permission, require_permission
 from wasla.team.schemas import MemberSchema
+from wasla.uploads import allow_upload
 
 blueprint = Blueprint("settings", __name__)
 
@@ -28,13 +28,6 @@ def get_editable_merchant() -> Merchant:
     member = get_current_member()
     require_permission(member, Permission.BUSINESS_SETTINGS)
     return member.merchant
-
-
-@blueprint.before_request
-def raise_body_limit_for_logo() -> None:
-    if request.endpoint == "settings.upload_logo":
-        # The margin holds the multipart headers.
-        request.max_content_length = MAX_LOGO_BYTES + MAX_JSON_BYTES
 
 
 @blueprint.patch("/merchant")
@@ -60,6 +53,7 @@ def get_settlement_currency() -> dict[str, Any]:
 
 @blueprint.put("/merchant/logo")
 @require_member
+@allow_upload(MAX_LOGO_BYTES)
 @blueprint.arguments(LogoUploadSchema, location="files")
 @blueprint.response(200, MerchantSchema)
 def upload_logo(files: dict[str, FileStorage]) -> Merchant:

@@ -4,10 +4,10 @@ from uuid import UUID
 from wasla.auth.guards import get_current_member, require_member
 from wasla.blueprints import Blueprint
 from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
-from wasla.notes.history import append_note
 from wasla.notes.models import Note
 from wasla.notes.queries import select_notes
 from wasla.notes.schemas import NoteCreateSchema, NoteSchema
+from wasla.notes.service import append_note
 from wasla.payables.models import Payable
 from wasla.payables.queries import select_payables
 from wasla.payments.queries import select_transactions

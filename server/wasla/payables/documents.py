@@ -1,10 +1,9 @@
-"""The request fields and the creation rule that links and invoices share."""
+"""Setting the fields that links and invoices share, and creating either exactly once."""
 
 from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
-from marshmallow import fields
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
@@ -15,23 +14,8 @@ from wasla.merchants.queries import resolve_store_id
 from wasla.payables.models import Payable
 from wasla.payables.pricing import set_pricing
 from wasla.payables.queries import PayableT, select_payables
-from wasla.payables.schemas import PricingSchema
-from wasla.schemas import CurrencyCode, NoteText, Text
 from wasla.search import build_search_text
 from wasla.team.models import Member
-
-
-class DocumentInputSchema(PricingSchema):
-    """The fields that a client sends for both a link and an invoice."""
-
-    title = Text(load_default="", metadata={"description": "Defaults to the first item's name."})
-    currency = CurrencyCode(
-        load_default=None, metadata={"description": "Defaults to the settlement currency."}
-    )
-    note = NoteText(load_default="", metadata={"description": "The public note to the customer."})
-    tips_enabled = fields.Boolean(load_default=False)
-    shipping_required = fields.Boolean(load_default=False)
-    store_id = fields.UUID(load_default=None)
 
 
 def set_document_fields(document: Payable, member: Member, body: dict[str, Any]) -> None:

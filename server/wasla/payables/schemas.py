@@ -15,7 +15,9 @@ from wasla.schemas import (
     DecimalString,
     MinorAmount,
     Name,
+    NoteText,
     Percentage,
+    Text,
 )
 
 
@@ -38,6 +40,19 @@ class PricingSchema(ApiSchema):
     discount_type = Choice(DiscountType, load_default=DiscountType.NONE)
     discount_value = DecimalString(load_default=Decimal(0))
     tax_pct = Percentage(load_default=Decimal(0))
+
+
+class DocumentInputSchema(PricingSchema):
+    """The fields that a client sends for both a link and an invoice."""
+
+    title = Text(load_default="", metadata={"description": "Defaults to the first item's name."})
+    currency = CurrencyCode(
+        load_default=None, metadata={"description": "Defaults to the settlement currency."}
+    )
+    note = NoteText(load_default="", metadata={"description": "The public note to the customer."})
+    tips_enabled = fields.Boolean(load_default=False)
+    shipping_required = fields.Boolean(load_default=False)
+    store_id = fields.UUID(load_default=None)
 
 
 class TotalsSchema(ApiSchema):

@@ -66,7 +66,7 @@ def summarize_payouts(member: Member) -> PayoutSummary:
     )
 
 
-def calculate_totals(payout: Payout) -> PayoutTotals:
+def calculate_payout_totals(payout: Payout) -> PayoutTotals:
     def sum_if_known(column: Any, row_count: ColumnElement[int]) -> ColumnElement[Any]:
         return case((func.count(column) == row_count, func.coalesce(func.sum(column), 0)))
 

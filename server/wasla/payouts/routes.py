@@ -46,7 +46,7 @@ def get_payout_summary() -> queries.PayoutSummary:
 def get_payout(payout_id: UUID) -> dict[str, Any]:
     """Return a payout with the totals of its entries."""
     payout = fetch_payout(payout_id)
-    return {"payout": payout, "totals": queries.calculate_totals(payout)}
+    return {"payout": payout, "totals": queries.calculate_payout_totals(payout)}
 
 
 @blueprint.get("/<uuid:payout_id>/entries")

@@ -1,34 +1,15 @@
 from dataclasses import asdict
 from typing import Any
 
-from marshmallow import fields
-
 from wasla.auth.guards import get_current_member, require_member
 from wasla.blueprints import Blueprint
 from wasla.money.arithmetic import convert_amount
 from wasla.money.fees import FEE_PCT, FX_FEE_PCT, calculate_fees
 from wasla.payables.pricing import price_items, validate_amount_limit
-from wasla.payables.schemas import PricingSchema, TotalsSchema
+from wasla.quotes.schemas import QuoteRequestSchema, QuoteSchema
 from wasla.rates.service import get_rates
-from wasla.schemas import MinorAmount, Percentage
 
 blueprint = Blueprint("quotes", __name__)
-
-
-class QuoteRequestSchema(PricingSchema):
-    tip_minor = MinorAmount(load_default=0)
-
-
-class QuoteSchema(TotalsSchema):
-    fee_pct = Percentage(required=True)
-    fx_fee_pct = Percentage(required=True)
-    percentage_fee_minor = fields.Integer(required=True)
-    fixed_fee_minor = fields.Integer(required=True)
-    fee_minor = fields.Integer(required=True)
-    fx_fee_minor = fields.Integer(required=True)
-    net_before_network_cost_minor = fields.Integer(required=True)
-    settlement_currency = fields.String(required=True)
-    indicative_amount_minor = fields.Integer(required=True)
 
 
 @blueprint.post("/quotes")

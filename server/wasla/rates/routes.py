@@ -1,7 +1,6 @@
 from typing import Any
 
 from babel.numbers import get_currency_name
-from marshmallow import fields
 
 from wasla.auth.guards import require_user
 from wasla.blueprints import Blueprint
@@ -9,18 +8,10 @@ from wasla.fetching import build_page_schema
 from wasla.formatting import get_currency_label
 from wasla.i18n import get_language
 from wasla.money.currencies import EXPONENTS
+from wasla.rates.schemas import CurrencySchema
 from wasla.rates.service import get_rate_table
-from wasla.schemas import ApiSchema
 
 blueprint = Blueprint("currencies", __name__)
-
-
-class CurrencySchema(ApiSchema):
-    code = fields.String(required=True)
-    exponent = fields.Integer(required=True)
-    name = fields.String(required=True)
-    label = fields.String(required=True)
-    max_amount_minor = fields.Integer(required=True)
 
 
 @blueprint.get("/currencies")

@@ -2,10 +2,9 @@
 
 from sqlalchemy import select
 
-from wasla.checkout.summary import SummaryRow, isolate_text
 from wasla.checkout.wording import describe_card, describe_payable
 from wasla.database import db
-from wasla.formatting import format_date, format_date_time, format_money
+from wasla.formatting import SummaryRow, format_date, format_date_time, format_money, isolate_text
 from wasla.gateway.interface import RefundStatus
 from wasla.i18n import _
 from wasla.payments.models import Transaction

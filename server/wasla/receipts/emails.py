@@ -1,13 +1,14 @@
 """The payer's receipt, and the emails that tell the business about a payment."""
 
-from wasla.checkout.summary import SummaryRow, build_summary_rows, isolate_text
+from wasla.checkout.summary import build_summary_rows
 from wasla.checkout.wording import describe_payable
 from wasla.database import db
-from wasla.formatting import format_money
+from wasla.formatting import SummaryRow, format_money, isolate_text
 from wasla.i18n import _
-from wasla.mail.content import EmailButton, EmailContent, EmailRow
+from wasla.mail.content import EmailButton, EmailContent
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import register_composer
+from wasla.merchants.models import Merchant
 from wasla.payments.models import Transaction
 from wasla.receipts.content import build_payment_rows, build_receipt_heading, build_refund_rows
 from wasla.receipts.service import RECEIPT_EMAIL
@@ -18,10 +19,6 @@ from wasla.tax_documents.queries import find_payment_document
 PAID_EMAIL = "payable_paid"
 LATE_PAYMENT_EMAIL = "late_payment"
 DUPLICATE_PAYMENT_EMAIL = "duplicate_payment"
-
-
-def convert_to_email_rows(rows: list[SummaryRow]) -> list[EmailRow]:
-    return [EmailRow(row.label, row.value, is_total=row.style == "total") for row in rows]
 
 
 @register_composer(RECEIPT_EMAIL)
@@ -41,12 +38,13 @@ def compose_receipt(email: OutboxEmail) -> EmailContent:
         heading=build_receipt_heading(transaction),
         highlight=format_money(transaction.amount_minor, transaction.currency),
         paragraphs=[thanks, payable.note] if payable.note else [thanks],
-        rows=convert_to_email_rows(rows) + (build_email_rows(document) if document else []),
+        rows=rows + (build_email_rows(document) if document else []),
         button=EmailButton(_("View receipt"), build_receipt_url(transaction)),
     )
 
 
-def build_merchant_email(transaction: Transaction, heading: str, message: str) -> EmailContent:
+def build_merchant_email(email: OutboxEmail, heading: str, message: str) -> EmailContent:
+    transaction = db.session.get_one(Transaction, email.resource_id)
     amount = format_money(transaction.amount_minor, transaction.currency)
     title = describe_payable(transaction.source)
     rows = [SummaryRow(_("Payment for"), title)]
@@ -59,16 +57,16 @@ def build_merchant_email(transaction: Transaction, heading: str, message: str) -
         heading=heading,
         highlight=amount,
         paragraphs=[message],
-        rows=convert_to_email_rows([*rows, *build_payment_rows(transaction)]),
+        rows=rows + build_payment_rows(transaction),
         footnote=_("Fees and full details are under Transactions in the Wasla app."),
     )
 
 
 @register_composer(PAID_EMAIL)
 def compose_paid_email(email: OutboxEmail) -> EmailContent:
-    transaction = db.session.get_one(Transaction, email.resource_id)
-    message = _("A customer has paid %(merchant)s.", merchant=transaction.merchant.name)
-    return build_merchant_email(transaction, _("You've been paid"), message)
+    merchant = db.session.get_one(Merchant, email.merchant_id)
+    message = _("A customer has paid %(merchant)s.", merchant=merchant.name)
+    return build_merchant_email(email, _("You've been paid"), message)
 
 
 @register_composer(LATE_PAYMENT_EMAIL)
@@ -77,8 +75,7 @@ def compose_late_payment_email(email: OutboxEmail) -> EmailContent:
         "This payment went through after it had expired, been voided or shown as failed. "
         "It is recorded and will be paid out. If you no longer want it, refund it in the app."
     )
-    transaction = db.session.get_one(Transaction, email.resource_id)
-    return build_merchant_email(transaction, _("A payment arrived late"), message)
+    return build_merchant_email(email, _("A payment arrived late"), message)
 
 
 @register_composer(DUPLICATE_PAYMENT_EMAIL)
@@ -87,5 +84,4 @@ def compose_duplicate_payment_email(email: OutboxEmail) -> EmailContent:
         "This had already been paid when another payment went through. "
         "We are refunding the second payment automatically, so you don't need to do anything."
     )
-    transaction = db.session.get_one(Transaction, email.resource_id)
-    return build_merchant_email(transaction, _("A duplicate payment is being refunded"), message)
+    return build_merchant_email(email, _("A duplicate payment is being refunded"), message)

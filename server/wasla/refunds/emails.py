@@ -1,9 +1,10 @@
 from wasla.database import db
-from wasla.formatting import format_date_time, format_money
+from wasla.formatting import SummaryRow, format_money
 from wasla.i18n import _
-from wasla.mail.content import EmailButton, EmailContent, EmailRow
+from wasla.mail.content import EmailButton, EmailContent
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import register_composer
+from wasla.receipts.content import build_payment_rows
 from wasla.refunds.models import Refund
 from wasla.tax_documents.queries import find_document
 
@@ -19,13 +20,12 @@ def compose_refund_email(email: OutboxEmail) -> EmailContent:
     if transaction.is_duplicate:
         paragraphs.insert(0, _("This was paid twice, so the second payment was refunded."))
     rows = [
-        EmailRow(_("Paid for"), transaction.title),
-        EmailRow(_("Paid on"), format_date_time(transaction.created_at, merchant.time_zone)),
-        EmailRow(_("Card ending"), transaction.last4 or ""),
-        EmailRow(
+        SummaryRow(_("Paid for"), transaction.title),
+        *build_payment_rows(transaction),
+        SummaryRow(
             _("Original payment"), format_money(transaction.amount_minor, transaction.currency)
         ),
-        EmailRow(_("This refund"), amount, is_total=True),
+        SummaryRow(_("This refund"), amount, "total"),
     ]
     credit_note = find_document(refund_id=refund.id)
     return EmailContent(

@@ -1,44 +1,20 @@
 from typing import Any
 from uuid import UUID
 
-from marshmallow import fields
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from wasla.auth.guards import get_current_member, require_member
 from wasla.blueprints import Blueprint
 from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
-from wasla.gateway.interface import RefundStatus
 from wasla.idempotency import IDEMPOTENCY_KEY_PARAMETER, read_idempotent_request
 from wasla.payments.queries import select_transactions
 from wasla.refunds import service
-from wasla.refunds.models import Refund, RefundReason
-from wasla.schemas import ApiSchema, Choice, MinorAmount
+from wasla.refunds.models import Refund
+from wasla.refunds.schemas import RefundCreateSchema, RefundSchema
 from wasla.team.permissions import Permission, require_permission
 
 blueprint = Blueprint("refunds", __name__, url_prefix="/transactions/<uuid:transaction_id>/refunds")
-
-
-class RefundCreateSchema(ApiSchema):
-    amount_minor = MinorAmount(load_default=None, metadata={"description": "Default: the rest."})
-    reason = Choice(RefundReason, load_default=RefundReason.OTHER)
-
-
-class RefundSchema(ApiSchema):
-    id = fields.UUID(required=True)
-    transaction_id = fields.UUID(required=True)
-    amount_minor = fields.Integer(required=True)
-    currency = fields.String(attribute="transaction.currency", required=True)
-    reason = Choice(RefundReason, required=True)
-    state = Choice(RefundStatus, required=True)
-    failure_code = fields.String(required=True, allow_none=True)
-    creator_name = fields.String(
-        attribute="creator.display_name",
-        dump_default=None,
-        allow_none=True,
-        metadata={"description": "Null for the automatic refund of a duplicate payment."},
-    )
-    created_at = fields.DateTime(required=True)
 
 
 @blueprint.get("")

@@ -1,14 +1,13 @@
-import io
 from uuid import UUID
 
-from flask import Blueprint, Response, send_file
+from flask import Blueprint, Response
 from sqlalchemy import select
 
 from wasla.fetching import fetch_one
 from wasla.limits import limiter
 from wasla.tax_documents import presentation
 from wasla.tax_documents.models import TaxDocument
-from wasla.tax_documents.pdf import render_pdf
+from wasla.tax_documents.pdf import send_pdf
 from wasla.tax_documents.zatca import build_zatca_qr
 
 blueprint = Blueprint("tax_document_pages", __name__)
@@ -21,11 +20,6 @@ for template_function in (
     build_zatca_qr,
 ):
     blueprint.add_app_template_global(template_function)
-
-
-def send_pdf(document: TaxDocument) -> Response:
-    pdf = io.BytesIO(render_pdf(document))
-    return send_file(pdf, "application/pdf", as_attachment=True, download_name=document.file_name)
 
 
 @blueprint.get("/d/<uuid:document_id>.pdf")

@@ -7,9 +7,8 @@ from typing import TypeVar
 from fpdf import FPDF, Align, FontFace, XPos, YPos
 
 from wasla.features import PACKAGE_DIRECTORY
-from wasla.formatting import format_amount
+from wasla.formatting import SummaryRow, format_amount
 from wasla.i18n import _, get_language, use_language
-from wasla.mail.content import EmailRow
 from wasla.merchants.branding import choose_text_color
 from wasla.payables.models import PayableState
 from wasla.storage import get_file_path
@@ -186,7 +185,7 @@ class DocumentPdf(FPDF):
                 table.row(self.order_cells(cells))
         self.ln(5)
 
-    def draw_total_row(self, row: EmailRow, other_label: str) -> None:
+    def draw_total_row(self, row: SummaryRow, other_label: str) -> None:
         offset = QR_SIZE + COLUMN_GAP
         width, top = self.epw - offset, self.y
         if row.is_total:

@@ -1,8 +1,7 @@
 """A document's wording in the current language, shared by its page, its email and its PDF."""
 
-from wasla.formatting import format_date, format_money, format_percentage
+from wasla.formatting import SummaryRow, format_date, format_money, format_percentage
 from wasla.i18n import LANGUAGES, _, get_language, use_language
-from wasla.mail.content import EmailRow
 from wasla.tax_documents.content import Party
 from wasla.tax_documents.models import DocumentKind, TaxDocument
 
@@ -33,34 +32,34 @@ def list_party_lines(party: Party) -> list[str]:
     return [line for line in (party.name, party.address, tax_line) if line]
 
 
-def list_reference_rows(document: TaxDocument) -> list[EmailRow]:
+def list_reference_rows(document: TaxDocument) -> list[SummaryRow]:
     content = document.content
     rows = [
-        EmailRow(_("Document number"), document.number),
-        EmailRow(_("Date of issue"), format_date(content.issue_date)),
+        SummaryRow(_("Document number"), document.number),
+        SummaryRow(_("Date of issue"), format_date(content.issue_date)),
     ]
     if content.due_date:
-        rows.append(EmailRow(_("Payment due"), format_date(content.due_date)))
+        rows.append(SummaryRow(_("Payment due"), format_date(content.due_date)))
     if content.original_number:
-        rows.append(EmailRow(_("Original document"), content.original_number))
+        rows.append(SummaryRow(_("Original document"), content.original_number))
     return rows
 
 
-def list_local_tax_rows(document: TaxDocument) -> list[EmailRow]:
+def list_local_tax_rows(document: TaxDocument) -> list[SummaryRow]:
     """Return the VAT in AED or SAR with its rate, when a tax document has another currency."""
     currency, local = document.content.amounts.currency, document.content.local_amounts
     if not document.is_tax_document or currency == local.currency:
         return []
     return [
-        EmailRow(
+        SummaryRow(
             _("VAT in %(currency)s", currency=local.currency),
             format_money(local.tax_minor, local.currency),
         ),
-        EmailRow(_("Exchange rate"), f"{currency} 1 = {local.currency} {local.rate:f}"),
+        SummaryRow(_("Exchange rate"), f"{currency} 1 = {local.currency} {local.rate:f}"),
     ]
 
 
-def list_total_rows(document: TaxDocument) -> list[EmailRow]:
+def list_total_rows(document: TaxDocument) -> list[SummaryRow]:
     amounts = document.content.amounts
     tax_label = _("VAT at %(percentage)s", percentage=format_percentage(amounts.tax_pct))
     parts = [
@@ -74,21 +73,21 @@ def list_total_rows(document: TaxDocument) -> list[EmailRow]:
             (_("Less discount"), -amounts.discount_minor, True),
         ]
     rows = [
-        EmailRow(label, format_money(amount_minor, amounts.currency))
+        SummaryRow(label, format_money(amount_minor, amounts.currency))
         for label, amount_minor, shows_zero in parts
         if amount_minor or shows_zero
     ]
     total = format_money(amounts.amount_minor, amounts.currency)
-    return [*rows, EmailRow(_("Grand total"), total, is_total=True)]
+    return [*rows, SummaryRow(_("Grand total"), total, "total")]
 
 
-def build_email_rows(document: TaxDocument) -> list[EmailRow]:
+def build_email_rows(document: TaxDocument) -> list[SummaryRow]:
     """Return the rows that identify `document`; the caller adds the lines and totals."""
     content = document.content
-    rows = [EmailRow("\n".join(list_titles(document)), document.number)]
+    rows = [SummaryRow("\n".join(list_titles(document)), document.number)]
     rows += list_reference_rows(document)[1:]
     if document.is_tax_document:
-        rows.append(EmailRow(_("Seller"), "\n".join(list_party_lines(content.seller))))
+        rows.append(SummaryRow(_("Seller"), "\n".join(list_party_lines(content.seller))))
         if content.buyer:
-            rows.append(EmailRow(_("Buyer"), "\n".join(list_party_lines(content.buyer))))
+            rows.append(SummaryRow(_("Buyer"), "\n".join(list_party_lines(content.buyer))))
     return rows + list_local_tax_rows(document)

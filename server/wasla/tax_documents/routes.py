@@ -2,38 +2,22 @@ from typing import Any
 from uuid import UUID
 
 from flask import Response
-from marshmallow import fields
 from sqlalchemy import or_
 
 from wasla.auth.guards import get_current_member, require_member
 from wasla.blueprints import Blueprint
 from wasla.errors import FieldError
-from wasla.fetching import Page, PageQuerySchema, build_page_schema, fetch_one, fetch_page
+from wasla.fetching import Page, build_page_schema, fetch_one, fetch_page
 from wasla.i18n import _
 from wasla.payments.queries import select_transactions
-from wasla.schemas import ApiSchema, Choice
-from wasla.tax_documents.models import DocumentKind, TaxDocument
-from wasla.tax_documents.pages import send_pdf
-from wasla.tax_documents.presentation import get_title
+from wasla.tax_documents.models import TaxDocument
+from wasla.tax_documents.pdf import send_pdf
 from wasla.tax_documents.queries import find_payment_document, select_documents
+from wasla.tax_documents.schemas import TaxDocumentQuerySchema, TaxDocumentSchema
 
 PDF_BODY = {"type": "string", "format": "binary"}
 
 blueprint = Blueprint("tax_documents", __name__, url_prefix="/tax-documents")
-
-
-class TaxDocumentQuerySchema(PageQuerySchema):
-    payable_id = fields.UUID(load_default=None)
-    transaction_id = fields.UUID(load_default=None)
-
-
-class TaxDocumentSchema(ApiSchema):
-    id = fields.UUID(required=True)
-    kind = Choice(DocumentKind, required=True)
-    title = fields.Function(get_title, required=True, metadata={"type": "string"})
-    number = fields.String(required=True)
-    file_name = fields.String(required=True)
-    created_at = fields.DateTime(required=True)
 
 
 @blueprint.get("")

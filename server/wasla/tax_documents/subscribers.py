@@ -8,13 +8,13 @@ from wasla.tax_documents.service import issue_credit_note, issue_receipt_documen
 
 
 @payment_captured.connect
-def document_payment(transaction: Transaction) -> None:
+def handle_captured_payment(transaction: Transaction) -> None:
     has_invoice = transaction.source_type is PayableType.INVOICE
     if transaction.merchant.tax_number and not has_invoice and not transaction.is_duplicate:
         issue_receipt_document(transaction)
 
 
 @refund_succeeded.connect
-def document_refund(refund: Refund) -> None:
+def handle_succeeded_refund(refund: Refund) -> None:
     if not refund.transaction.is_duplicate:
         issue_credit_note(refund)

@@ -1,17 +1,18 @@
 from wasla.database import db
+from wasla.formatting import SummaryRow
 from wasla.i18n import _
-from wasla.mail.content import EmailContent, EmailRow
+from wasla.mail.content import EmailContent
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import queue_email, register_composer
 from wasla.merchants.queries import select_stores
 from wasla.team.models import Member, MemberStatus, Role
 
-INVITATION_KIND = "invitation"
+INVITATION_EMAIL = "invitation"
 
 
 def queue_invitation(member: Member) -> None:
     queue_email(
-        INVITATION_KIND,
+        INVITATION_EMAIL,
         merchant_id=member.merchant_id,
         resource_id=member.id,
         to_email=member.email,
@@ -25,7 +26,7 @@ def describe_stores(member: Member) -> str:
     return " · ".join(store.name for store in db.session.scalars(select_stores(member)))
 
 
-@register_composer(INVITATION_KIND)
+@register_composer(INVITATION_EMAIL)
 def compose_invitation(email: OutboxEmail) -> EmailContent | None:
     member = db.session.get(Member, email.resource_id)
     if member is None or member.status is MemberStatus.REMOVED:
@@ -40,8 +41,8 @@ def compose_invitation(email: OutboxEmail) -> EmailContent | None:
             _("To join, install the Wasla app and sign in with %(email)s.", email=member.email),
         ],
         rows=[
-            EmailRow(_("Your role"), _("Manager") if member.role is Role.MANAGER else _("Staff")),
-            EmailRow(_("Your stores"), describe_stores(member)),
+            SummaryRow(_("Your role"), _("Manager") if member.role is Role.MANAGER else _("Staff")),
+            SummaryRow(_("Your stores"), describe_stores(member)),
         ],
         footnote=_("If you weren't expecting this invitation, you can ignore it."),
     )

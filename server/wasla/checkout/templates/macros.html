@@ -32,7 +32,7 @@
 <span class="amount">{{ figure if get_language() == "ar" else label }} {{ label if get_language() == "ar" else figure }}</span>
 {% endmacro %}
 
-{# `rows` is a list of `checkout.summary.SummaryRow`. #}
+{# `rows` is a list of `formatting.SummaryRow`. #}
 {% macro render_rows(rows) %}
 <dl class="rows">
   {% for row in rows %}
