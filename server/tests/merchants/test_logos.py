@@ -1,4 +1,5 @@
 import io
+import struct
 
 import pytest
 from PIL import ExifTags, Image
@@ -37,6 +38,17 @@ def test_logo_is_served_publicly_as_a_small_png(client, anonymous_client, image_
 
 def test_exif_orientation_is_applied(client):
     assert download_logo(client, upload_logo(client, build_rotated_photo())).size == (20, 40)
+
+
+def test_photo_with_a_malformed_exif_tag_is_accepted(client):
+    header = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2)
+    rotated_orientation = struct.pack("<HHII", 0x112, 3, 1, 6)
+    resolution_as_text = struct.pack("<HHI4s", 0x11A, 2, 3, b"72")
+    exif = header + rotated_orientation + resolution_as_text + bytes(4)
+
+    response = upload_logo(client, build_image(image_format="JPEG", exif=exif))
+
+    assert download_logo(client, response).size == (20, 40)
 
 
 def test_metadata_is_removed(client):

@@ -4,7 +4,7 @@ import io
 from pathlib import Path
 from uuid import UUID
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from wasla.database import db, lock_row
 from wasla.errors import FieldError, NotFoundError, format_size
@@ -24,13 +24,21 @@ def build_pixel_limit_error() -> FieldError:
     return FieldError("file", message, "too_many_pixels")
 
 
+def copy_upright_pixels(image: Image.Image) -> Image.Image:
+    """`exif_transpose` rewrites every tag and raises on a malformed one, so it gets only one."""
+    pixels = image.convert("RGBA")
+    pixels.info.clear()
+    pixels.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation, 1)
+    return ImageOps.exif_transpose(pixels)
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Return the upright RGBA image in `content`."""
     try:
         image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise build_pixel_limit_error()
-        return ImageOps.exif_transpose(image).convert("RGBA")
+        return copy_upright_pixels(image)
     except Image.DecompressionBombError as error:
         raise build_pixel_limit_error() from error
     # Pillow reports corrupt data with each of these.
@@ -46,7 +54,6 @@ def encode_logo(content: bytes) -> bytes:
         raise FieldError("file", message, "too_large")
     image = decode_image(content)
     image.thumbnail(MAX_STORED_SIZE)
-    image.info.clear()
     output = io.BytesIO()
     image.save(output, "PNG")
     return output.getvalue()
