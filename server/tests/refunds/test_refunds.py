@@ -3,12 +3,21 @@ from datetime import timedelta
 import pytest
 
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import create_client, create_link, pay_payable, reload_row
+from tests.support.factories import (
+    create_client,
+    create_link,
+    create_member,
+    pay_payable,
+    reload_row,
+)
 from tests.support.sandbox import DECLINED_CARD
 from tests.support.servers import get_text_body
 from tests.support.tasks import run_task
 from wasla.mail.tasks import deliver_due_emails
+from wasla.refunds.models import RefundReason
+from wasla.refunds.service import reserve_refund
 from wasla.refunds.tasks import reconcile_due_refunds
+from wasla.team.models import Role
 
 
 @pytest.fixture
@@ -89,10 +98,41 @@ def test_reconciler_completes_a_pending_refund(client, clock, sandbox, transacti
     assert reload_row(transaction).state == "refunded"
 
 
-def test_rejected_refund_releases_its_amount(client, sandbox_app, transaction):
+@pytest.fixture
+def rejected_refunds(sandbox_app, transaction):
+    """The processor forgets the payment, so it rejects every refund of it."""
     with sandbox_app.extensions["store"].open_transaction() as store:
         store.connection.execute("DELETE FROM records WHERE type = 'PaymentRecord'")
 
+
+def list_subjects(inbox, member):
+    run_task(deliver_due_emails)
+    return [message["Subject"] for message in inbox.list_messages(member.email)]
+
+
+@pytest.mark.usefixtures("rejected_refunds")
+def test_author_hears_of_a_refund_that_fails_later(inbox, owner, sandbox, transaction):
+    manager = create_member(owner.merchant, Role.MANAGER)
+    sandbox.set_faults(dropped_request_rate=1)
+    post_refund(create_client(manager), transaction)
+    sandbox.set_faults()
+
+    run_task(reconcile_due_refunds)
+
+    assert list_subjects(inbox, manager) == ["A refund didn't go through: AED 100.00"]
+
+
+@pytest.mark.usefixtures("rejected_refunds")
+def test_owner_hears_of_a_failed_automatic_refund(inbox, owner, transaction):
+    reserve_refund(transaction, 10000, RefundReason.DUPLICATE)
+
+    run_task(reconcile_due_refunds)
+
+    assert "A refund didn't go through: AED 100.00" in list_subjects(inbox, owner)
+
+
+@pytest.mark.usefixtures("rejected_refunds")
+def test_rejected_refund_releases_its_amount(client, transaction):
     refund = post_refund(client, transaction).json
 
     assert (refund["state"], refund["failureCode"]) == ("failed", "unknown_payment")

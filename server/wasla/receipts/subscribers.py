@@ -1,14 +1,12 @@
 """The emails that a capture causes. The signal is sent once, so each is queued once."""
 
-from sqlalchemy import select
-
-from wasla.database import db
 from wasla.mail.outbox import queue_email
 from wasla.payments.models import PaymentMethod, Transaction
 from wasla.payments.signals import payment_captured
 from wasla.receipts.emails import DUPLICATE_PAYMENT_EMAIL, LATE_PAYMENT_EMAIL, PAID_EMAIL
 from wasla.receipts.service import add_receipt
-from wasla.team.models import Member, MemberStatus, Role
+from wasla.team.models import Member, Role
+from wasla.team.queries import fetch_owner
 
 PAGE_METHODS = (PaymentMethod.QR, PaymentMethod.LINK, PaymentMethod.WALLET)
 
@@ -22,14 +20,9 @@ def queue_automatic_receipt(transaction: Transaction) -> None:
 def list_recipients(transaction: Transaction) -> list[Member]:
     """The creator hears of a payment; so does the owner if it is late or the creator has left."""
     creator = transaction.member
-    works_in_store = creator.all_stores or transaction.store_id in creator.store_ids
-    recipients = [creator] if creator.status is MemberStatus.ACTIVE and works_in_store else []
-    if transaction.is_late or not recipients:
-        recipients += db.session.scalars(
-            select(Member)
-            .filter_by(merchant_id=transaction.merchant_id, role=Role.OWNER)
-            .where(Member.status == MemberStatus.ACTIVE, Member.id != transaction.member_id)
-        )
+    recipients = [creator] if creator.works_in_store(transaction.store_id) else []
+    if (transaction.is_late or not recipients) and creator.role is not Role.OWNER:
+        recipients.append(fetch_owner(transaction.merchant_id))
     return recipients
 
 

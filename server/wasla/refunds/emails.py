@@ -9,6 +9,7 @@ from wasla.refunds.models import Refund
 from wasla.tax_documents.queries import find_document
 
 REFUND_EMAIL = "refund"
+FAILED_REFUND_EMAIL = "failed_refund"
 
 
 @register_composer(REFUND_EMAIL)
@@ -36,4 +37,22 @@ def compose_refund_email(email: OutboxEmail) -> EmailContent:
         paragraphs=paragraphs,
         rows=[row for row in rows if row.value],
         button=EmailButton(_("Download the credit note"), credit_note.url) if credit_note else None,
+    )
+
+
+@register_composer(FAILED_REFUND_EMAIL)
+def compose_failed_refund_email(email: OutboxEmail) -> EmailContent:
+    refund = db.session.get_one(Refund, email.resource_id)
+    heading = _("A refund didn't go through")
+    amount = format_money(refund.amount_minor, refund.transaction.currency)
+    message = _(
+        "The customer hasn't received this money. "
+        "Open the payment under Transactions in the Wasla app to refund it again."
+    )
+    return EmailContent(
+        subject=f"{heading}: {amount}",
+        heading=heading,
+        highlight=amount,
+        paragraphs=[message],
+        rows=build_payment_rows(refund.transaction),
     )

@@ -23,6 +23,7 @@ from wasla.payments.attempts import SUBMISSION_DURATION
 from wasla.payments.models import Transaction, TransactionState
 from wasla.payments.signals import refund_succeeded
 from wasla.refunds.models import Refund, RefundReason
+from wasla.refunds.signals import refund_failed
 from wasla.team.models import Member
 
 logger = logging.getLogger(__name__)
@@ -166,3 +167,4 @@ def record_refund_failure(refund: Refund, failure_code: str) -> None:
     refund.state = RefundStatus.FAILED
     refund.failure_code = failure_code
     refund.reconcile_at = None
+    refund_failed.send(refund)

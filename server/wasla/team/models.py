@@ -44,6 +44,11 @@ class Member(MerchantEntity):
 
     merchant: Mapped[Merchant] = relationship()
 
+    def works_in_store(self, store_id: UUID) -> bool:
+        return self.status is MemberStatus.ACTIVE and (
+            self.all_stores or store_id in self.store_ids
+        )
+
     @property
     def display_name(self) -> str:
         return self.name or self.email.partition("@")[0]

@@ -1,5 +1,8 @@
+from uuid import UUID
+
 from sqlalchemy import Select, Text, cast, or_, select
 
+from wasla.database import db
 from wasla.team.models import Member, MemberStatus, Role
 
 
@@ -16,3 +19,9 @@ def select_members(member: Member) -> Select[Member]:
     store_ids_text = cast(Member.store_ids, Text)
     shares_store = [store_ids_text.contains(str(store_id)) for store_id in member.store_ids]
     return statement.where(or_(Member.all_stores, *shares_store))
+
+
+def fetch_owner(merchant_id: UUID) -> Member:
+    return db.session.scalars(
+        select(Member).filter_by(merchant_id=merchant_id, role=Role.OWNER)
+    ).one()
