@@ -3,10 +3,11 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, func, or_, select
+from sqlalchemy.exc import NoResultFound
 
 from wasla.customers.models import Customer
 from wasla.customers.normalization import normalize_phone_query
-from wasla.database import db
+from wasla.database import db, lock_row
 from wasla.errors import FieldError
 from wasla.i18n import _
 from wasla.payments.models import Transaction
@@ -39,13 +40,27 @@ def select_customers(member: Member) -> Select[Customer]:
     return statement.where(or_(Customer.created_by == member.id, has_paid_member))
 
 
+def build_missing_customer_error() -> FieldError:
+    return FieldError("customerId", _("This customer no longer exists. Choose another."))
+
+
 def resolve_customer(member: Member, customer_id: UUID | None) -> Customer | None:
     """Return the customer that a request's optional `customerId` names."""
     if customer_id is None:
         return None
     customer = db.session.scalar(select_customers(member).where(Customer.id == customer_id))
     if customer is None:
-        raise FieldError("customerId", _("This customer no longer exists. Choose another."))
+        raise build_missing_customer_error()
+    return customer
+
+
+def lock_customer(member: Member, customer_id: UUID) -> Customer:
+    """Return the customer that `customerId` names, who cannot be deleted until the commit."""
+    try:
+        customer = db.session.scalars(select_customers(member).filter_by(id=customer_id)).one()
+        lock_row(customer)
+    except NoResultFound as error:
+        raise build_missing_customer_error() from error
     return customer
 
 

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.exc import StaleDataError
 
@@ -11,6 +11,7 @@ from wasla.database import build_insert, db
 from wasla.errors import FieldError, NotFoundError
 from wasla.i18n import _
 from wasla.merchants.models import Country
+from wasla.payables.models import Payable
 from wasla.payments.models import Transaction
 from wasla.search import build_search_text
 from wasla.team.models import Member
@@ -63,6 +64,11 @@ def build_duplicate_email_error(member: Member, email: str) -> FieldError:
 
 def delete_customer(customer: Customer) -> None:
     """Transactions and tax documents keep their own copy of the customer's name."""
+    # The cascade would lock these rows after the customer, which deadlocks with a payment.
+    for model in (Payable, Transaction):
+        db.session.execute(
+            update(model).filter_by(customer_id=customer.id).values(customer_id=None)
+        )
     db.session.execute(delete(Customer).where(Customer.id == customer.id))
     db.session.commit()
 

@@ -4,8 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from wasla.customers.models import Customer
-from wasla.customers.queries import resolve_customer
+from wasla.customers.queries import lock_customer
 from wasla.database import db
 from wasla.errors import FieldError
 from wasla.i18n import _, get_language
@@ -38,12 +37,6 @@ DUPLICATED_FIELDS = (
 )
 
 
-def require_customer(customer: Customer | None) -> Customer:
-    if customer is None:
-        raise FieldError("customerId", _("This customer no longer exists. Choose another."))
-    return customer
-
-
 def set_dates(invoice: Invoice, member: Member, body: dict[str, Any]) -> None:
     invoice.issue_date = body["issue_date"] or get_local_today(member.merchant.time_zone)
     invoice.due_date = body["due_date"] or min(invoice.issue_date + DEFAULT_PAYMENT_TERM, MAX_DATE)
@@ -59,14 +52,13 @@ def set_dates(invoice: Invoice, member: Member, body: dict[str, Any]) -> None:
 
 def set_draft_fields(invoice: Invoice, member: Member, body: dict[str, Any]) -> None:
     """Copy a loaded InvoiceInputSchema to `invoice`."""
-    customer = require_customer(resolve_customer(member, body["customer_id"]))
     set_document_fields(invoice, member, body)
     if not body["title"]:
         invoice.title = ""  # Send replaces it with the number.
     set_dates(invoice, member, body)
     invoice.reminders_on = body["reminders_on"]
     invoice.language = body["language"] or get_language()
-    invoice.customer = customer
+    invoice.customer = customer = lock_customer(member, body["customer_id"])
     invoice.recipient_email = ""
     copy_recipient(invoice, customer)
     update_search_text(invoice)

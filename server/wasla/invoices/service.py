@@ -5,11 +5,11 @@ from datetime import timedelta
 from sqlalchemy import select, update
 
 from wasla.clock import get_utc_now
+from wasla.customers.queries import build_missing_customer_error
 from wasla.database import db, lock_row
 from wasla.errors import ConflictError, FieldError
 from wasla.i18n import _
 from wasla.invoices.dates import Recurrence, get_local_today
-from wasla.invoices.drafts import require_customer
 from wasla.invoices.issuing import (
     copy_recipient,
     issue_invoice,
@@ -56,7 +56,9 @@ def send_invoice(invoice: Invoice) -> None:
 
 def send_draft(invoice: Invoice) -> None:
     require_payments_enabled(invoice.merchant)
-    customer = require_customer(invoice.customer)
+    customer = invoice.customer
+    if customer is None:
+        raise build_missing_customer_error()
     if not customer.email:
         message = _("Add an email address to this customer to send the invoice.")
         raise FieldError("customerId", message, "customer_email_required")

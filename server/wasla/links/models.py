@@ -1,3 +1,4 @@
+from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
@@ -7,6 +8,12 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wasla.database import MerchantEntity
 from wasla.team.models import Member
+
+
+class ListedType(StrEnum):
+    # Includes shared charges.
+    LINK = "link"
+    INVOICE = "invoice"
 
 
 class LinkPreview(MerchantEntity):

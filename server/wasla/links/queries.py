@@ -12,7 +12,7 @@ from wasla.database import db
 from wasla.fetching import fetch_page
 from wasla.invoices.dates import Recurrence, get_local_today
 from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice
-from wasla.links.schemas import ListedType
+from wasla.links.models import ListedType
 from wasla.notes.models import Note
 from wasla.payables.models import Payable, PayableState, PayableType
 from wasla.payables.queries import IS_LISTED, select_payables

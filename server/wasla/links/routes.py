@@ -5,7 +5,7 @@ from wasla.auth.guards import get_current_member, require_member
 from wasla.blueprints import Blueprint
 from wasla.fetching import build_page_schema, fetch_one
 from wasla.links import previews, queries, service
-from wasla.links.models import LinkPreview
+from wasla.links.models import LinkPreview, ListedType
 from wasla.links.schemas import (
     LinkCreateSchema,
     LinkInputSchema,
@@ -13,7 +13,6 @@ from wasla.links.schemas import (
     LinkQuerySchema,
     LinkSchema,
     LinkUpdateSchema,
-    ListedType,
     PayableQuerySchema,
     PayableRowSchema,
     RecentPaymentsSchema,

@@ -1,11 +1,11 @@
 from datetime import UTC
-from enum import StrEnum
 from typing import Any
 
 from marshmallow import fields
 
 from wasla.fetching import PageQuerySchema
 from wasla.invoices.schemas import InvoiceRowFieldsSchema
+from wasla.links.models import ListedType
 from wasla.payables.models import PayableState
 from wasla.payables.schemas import DocumentInputSchema, DocumentSchema, PayableSchema
 from wasla.payments.schemas import TransactionSummarySchema
@@ -67,12 +67,6 @@ class PayableRowSchema(PaymentTotalsSchema, PayableSchema, InvoiceRowFieldsSchem
     customer_name = fields.String(
         attribute="customer.name", required=True, allow_none=True, dump_default=None
     )
-
-
-class ListedType(StrEnum):
-    # Includes shared charges.
-    LINK = "link"
-    INVOICE = "invoice"
 
 
 class LinkQuerySchema(PageQuerySchema):
