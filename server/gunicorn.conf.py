@@ -1,5 +1,6 @@
 """Production settings, read by `gunicorn` when it starts in this directory."""
 
+import gc
 import os
 
 wsgi_app = "wasla.wsgi:app"
@@ -12,3 +13,8 @@ graceful_timeout = 20
 # gunicorn drops a connection whose body was refused unread, without announcing it, which fails the
 # next request sent on it. The proxy keeps the clients' connections alive.
 keepalive = 0
+
+
+def post_worker_init(_worker: object) -> None:
+    """Take the loaded app out of garbage collection, so that a full collection stays short."""
+    gc.freeze()
