@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, useState } from 'react';
+import { createContext, memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -120,6 +120,13 @@ function PresentedSheet({
   );
 }
 
+// An update that commits as the library removes a sheet's portal adds that portal again, where it
+// stays as an invisible modal. A closing sheet therefore ignores new props.
+const StableSheet = memo(
+  PresentedSheet,
+  (previous, next) => !previous.isOpen && !next.isOpen,
+);
+
 /**
  * A bottom sheet that fits its content, or with `isFullHeight` the screen. The children mount on
  * each opening, at the navigation root: they see the app's contexts but not the screen's.
@@ -147,7 +154,7 @@ export function Sheet({ isOpen, onClose, ...sheetProps }) {
   }
 
   return isMounted ? (
-    <PresentedSheet
+    <StableSheet
       key={opening.count}
       isOpen={isOpen}
       onDismiss={handleDismiss}
