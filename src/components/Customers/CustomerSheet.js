@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCustomers } from '../../api/customers';
+import { useCustomer, useCustomers } from '../../api/customers';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { Button } from '../Button';
@@ -77,7 +77,12 @@ function CustomerOptions({ search, selectedId, onPress }) {
 function CustomerPicker({ selectedId, requiresEmail, onSelect }) {
   const { t } = useTranslation('customers');
   const [search, setSearch] = useState('');
-  const [editedCustomer, setEditedCustomer] = useState(null);
+  const selectedCustomer = useCustomer(requiresEmail ? selectedId : null).data;
+  const customerWithoutEmail = selectedCustomer?.email
+    ? null
+    : selectedCustomer;
+  // The default applies until the user opens or leaves an editor, which sets a customer or null.
+  const [editedCustomer = customerWithoutEmail, setEditedCustomer] = useState();
   const debouncedSearch = useDebouncedValue(search.trim());
 
   if (editedCustomer) {
@@ -131,7 +136,7 @@ function CustomerPicker({ selectedId, requiresEmail, onSelect }) {
 
 /**
  * Searches for a customer or adds one, then closes and calls `onSelect`; null means "remove".
- * With `requiresEmail`, choosing a customer who has no email asks for it first.
+ * With `requiresEmail`, it asks for the email of a chosen or already selected customer who has none.
  */
 export function CustomerSheet({ isOpen, onClose, onSelect, ...pickerProps }) {
   const { t } = useTranslation('customers');

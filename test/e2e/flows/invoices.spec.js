@@ -3,19 +3,20 @@ const {
   getButton,
   getField,
   getVisibleText,
+  openTab,
   simulatePhone,
 } = require('../support/app');
 const { expectPaymentSuccess, payOnPage } = require('../support/checkout');
 const { expect, test } = require('../support/fixtures');
 const { waitForEmail } = require('../support/inbox');
 const {
-  addItem,
   attachFiles,
   buildPdf,
   chooseCustomer,
   createCustomer,
   openNewInvoice,
 } = require('../support/invoices');
+const { addItem } = require('../support/links');
 
 test('acceptance 7: an invoice is sent from the app and paid from its email, which cancels its reminders', async ({
   page,
@@ -33,7 +34,7 @@ test('acceptance 7: an invoice is sent from the app and paid from its email, whi
   await getField(page, 'Email').fill(email);
   await getButton(page, 'Save and choose').click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await addItem(page, t, 'Lobby flowers', '3500');
+  await addItem(page, t, { name: 'Lobby flowers', price: '3500' });
   await getButton(page, /^Due date/).click();
   await page.getByRole('radio', { name: /^Next day/ }).click();
   await attachFiles(page, t, buildPdf('عرض سعر.pdf'));
@@ -60,6 +61,25 @@ test('acceptance 7: an invoice is sent from the app and paid from its email, whi
   await expect(getVisibleText(page, 'Cancelled')).toHaveCount(2);
 });
 
+test("a customer's Invoice shortcut asks for their missing email in one tap", async ({
+  page,
+  openApp,
+  owner,
+  t,
+}) => {
+  await owner.post('/customers', { name: 'Omar Saleh', phone: '0501234567' });
+  await openApp(owner);
+  await openTab(page, 'Customers');
+  await getButton(page, /Omar Saleh/).click();
+  await getButton(page, 'Invoice').click();
+
+  await getButton(page, /No email yet/).click();
+  await getField(page, 'Email').fill('omar@example.com');
+  await getButton(page, t('customers:picker.save')).click();
+
+  await expect(getButton(page, /Omar Saleh.*omar@example\.com/)).toBeVisible();
+});
+
 test('an invoice drafted offline syncs as one unsent draft', async ({
   page,
   openApp,
@@ -71,7 +91,7 @@ test('an invoice drafted offline syncs as one unsent draft', async ({
   await openNewInvoice(page, t);
   await chooseCustomer(page, t, 'Marina Hotel');
   await simulatePhone(page, { isOnline: false });
-  await addItem(page, t, 'Lobby flowers', '3500');
+  await addItem(page, t, { name: 'Lobby flowers', price: '3500' });
   await expect(getButton(page, 'Send')).toBeDisabled();
   await getButton(page, 'Save draft').click();
   await expect(getVisibleText(page, t('links:draft.waiting'))).toBeVisible();

@@ -9,7 +9,6 @@ const { payOnPage } = require('../support/checkout');
 const { expect, test } = require('../support/fixtures');
 const { waitForEmail } = require('../support/inbox');
 const {
-  addItem,
   attachFiles,
   buildPdf,
   chooseCustomer,
@@ -18,6 +17,7 @@ const {
   createSentInvoice,
   openNewInvoice,
 } = require('../support/invoices');
+const { addItem } = require('../support/links');
 const { urls } = require('../support/stack');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -56,8 +56,8 @@ test('invoice editor', async ({ page, openApp, owner, capture, t }) => {
   await capture('invoice-editor-invalid');
 
   await chooseCustomer(page, t, 'Marina Hotel');
-  await addItem(page, t, 'Lobby arrangement', '3000');
-  await addItem(page, t, 'توصيل وتركيب', '500');
+  await addItem(page, t, { name: 'Lobby arrangement', price: '3000' });
+  await addItem(page, t, { name: 'توصيل وتركيب', price: '500' });
   await pressRow(page, t('invoices:dates.due'));
   await capture('invoice-due-date');
   await page.getByRole('radio').nth(4).click();

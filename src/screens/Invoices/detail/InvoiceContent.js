@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../api/account';
+import { useCustomer } from '../../../api/customers';
 import { useShareAttachment } from '../../../api/invoices';
 import { SectionLabel } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
@@ -25,14 +26,22 @@ export function RecipientRow({ invoice }) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const { customerId, recipientName, recipientEmail } = invoice;
+  const customerWithoutEmail = useCustomer(
+    recipientEmail ? null : customerId,
+  ).data;
   const openCustomer = () =>
-    navigation.navigate('CustomerDetail', { id: customerId });
+    customerWithoutEmail
+      ? navigation.navigate('CustomerEditor', {
+          customer: customerWithoutEmail,
+        })
+      : navigation.navigate('CustomerDetail', { id: customerId });
   return (
     <RowGroup>
       <ListRow
         leading={<Avatar name={recipientName} />}
         title={recipientName}
         subtitle={recipientEmail || t('editor.addEmail')}
+        subtitleLineCount={recipientEmail ? 1 : 2}
         hasChevron={Boolean(customerId)}
         onPress={customerId ? openCustomer : undefined}
       />

@@ -22,6 +22,7 @@ export function CustomerField({ form }) {
         leading: <Avatar name={recipientName} />,
         title: recipientName,
         subtitle: recipientEmail || t('editor.addEmail'),
+        subtitleLineCount: recipientEmail ? 1 : 2,
       }
     : {
         icon: 'account-plus-outline',
