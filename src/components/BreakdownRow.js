@@ -25,7 +25,7 @@ export function BreakdownRow({ label, hint, value, isTotal = false }) {
       ) : (
         <AppText
           variant={isTotal ? 'title' : 'bodyMedium'}
-          style={styles.value}
+          style={[styles.value, isTotal && styles.totalValue]}
         >
           {value}
         </AppText>
@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   value: { maxWidth: '65%', fontVariant: ['tabular-nums'] },
+  totalValue: { maxWidth: '75%' },
 });

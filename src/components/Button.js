@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, gradients } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
@@ -37,6 +38,7 @@ export function Button({
   ...touchableProps
 }) {
   const { text, frame } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={title}
@@ -47,7 +49,7 @@ export function Button({
     >
       {variant === 'gold' && <Gradient colors={gradients.gold} />}
       {isLoading && <ActivityIndicator color={text} />}
-      {icon && !isLoading && <Icon name={icon} color={text} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} color={text} />}
       <AppText
         variant={variant === 'text' ? 'bodyStrong' : 'button'}
         color={text}
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.gutter,
+    paddingVertical: 4,
     borderRadius: radii.pill,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
@@ -22,7 +22,10 @@ function ConfirmDialog({ request, onAnswer }) {
     >
       <View style={styles.backdrop}>
         <View role="alertdialog" style={styles.dialog}>
-          <View style={styles.summary}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.summary}
+          >
             <IconTile
               name={icon}
               size={64}
@@ -35,7 +38,7 @@ function ConfirmDialog({ request, onAnswer }) {
             <AppText color={colors.textSecondary} isCentered>
               {request.message}
             </AppText>
-          </View>
+          </ScrollView>
           <Button
             variant={isDestructive ? 'destructive' : 'primary'}
             title={request.confirmLabel}
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
   dialog: {
     width: '100%',
     maxWidth: 340,
+    maxHeight: '100%',
     padding: 20,
     gap: spacing.smallGap,
     borderRadius: radii.sheet,

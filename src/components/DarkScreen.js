@@ -7,10 +7,21 @@ import { AppText } from './AppText';
 import { HeaderBar, HeaderSurface } from './Header';
 
 /** A navy full-screen modal: a close button, centred scrolling content, and `footer` buttons. */
-export function DarkScreen({ title, action, footer, contentStyle, children }) {
+export function DarkScreen({
+  title,
+  action,
+  hasCircle,
+  footer,
+  contentStyle,
+  children,
+}) {
   const paddingBottom = useBottomMargin();
   return (
-    <HeaderSurface radius={0} style={[styles.surface, { paddingBottom }]}>
+    <HeaderSurface
+      radius={0}
+      hasCircle={hasCircle}
+      style={[styles.surface, { paddingBottom }]}
+    >
       <HeaderBar isModal title={title} action={action} />
       <ScrollView
         alwaysBounceVertical={false}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useMoney } from '../../hooks/useMoney';
 import { calculateTotals } from '../../utils/totals';
 import { AppText, Caption } from '../AppText';
@@ -14,6 +15,7 @@ export function TotalFooter({ values, children }) {
   const { t } = useTranslation();
   const { formatAmount, formatMoney } = useMoney();
   const { amountMinor } = calculateTotals(values);
+  const hasLargeText = useHasLargeText();
   const isLong =
     formatAmount(amountMinor, values.currency).length >
     FULL_SIZE_CHARACTER_COUNT;
@@ -21,7 +23,7 @@ export function TotalFooter({ values, children }) {
     <ScreenFooter>
       <View accessible aria-live="polite">
         <Caption>{t('breakdown.total')}</Caption>
-        <AppText variant={isLong ? 'button' : 'tabTitle'}>
+        <AppText variant={isLong || hasLargeText ? 'button' : 'tabTitle'}>
           {formatMoney(amountMinor, values.currency)}
         </AppText>
       </View>

@@ -102,6 +102,7 @@ export function TapToPayScreen({ navigation, route }) {
   return (
     <DarkScreen
       title={t('methods.tap')}
+      hasCircle={false}
       footer={footer}
       contentStyle={styles.content}
     >

@@ -83,6 +83,6 @@ export function InvoiceTotals() {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.gap, gap: 4 },
   figures: { flexDirection: 'row', gap: spacing.gap },
-  figure: { flex: 1 },
+  figure: { flexGrow: 1, flexShrink: 1 },
   divider: { width: 1, backgroundColor: colors.divider },
 });

@@ -37,5 +37,5 @@ export function PageActions({ url, onChooseMethod }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.smallGap },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.smallGap },
 });
