@@ -1,3 +1,4 @@
+export { DeleteDraftButton } from './DeleteDraftButton';
 export { DraftBanner } from './DraftBanner';
 export { deleteUserDrafts } from './draftStorage';
 export { useCreateDocument } from './useCreateDocument';

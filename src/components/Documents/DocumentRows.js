@@ -108,6 +108,11 @@ export function ShippingRow({ form }) {
 }
 
 /** Render it only for a member with several stores. */
+/** Whether an editor needs a StoreRow. A draft may name a store that the member has lost since. */
+export function useHasStoreChoice(form) {
+  return useAccount().stores.some(({ id }) => id !== form.values.storeId);
+}
+
 export function StoreRow({ form }) {
   const { t } = useTranslation('documents');
   const { stores } = useAccount();

@@ -12,6 +12,7 @@ import { SetupBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TotalFooter } from '../../components/Documents/TotalFooter';
 import { useInitialValues } from '../../components/Documents/useInitialValues';
+import { validateWithToast } from '../../components/Documents/validateWithToast';
 import { ScreenHeader } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { OfflineNotice } from '../../components/OfflineNotice';
@@ -19,9 +20,9 @@ import { Screen, ScreenBody } from '../../components/Screen';
 import { QueryFallbackScreen } from '../../components/StateViews';
 import { showErrorToast, showToast } from '../../components/Toast';
 import {
+  DeleteDraftButton,
   DraftBanner,
   useCreateDocument,
-  useDeleteDraft,
   useOpenedDraft,
 } from '../../drafts';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -36,15 +37,6 @@ import {
   pickLinkFields,
   pickLinkValues,
 } from './linkForm';
-
-/** Returns whether `form` is valid. A field's own error may be off screen, so it is also a toast. */
-async function validateWithToast(form) {
-  const [message] = Object.values(await form.validateForm());
-  if (message) {
-    showToast(message, 'error');
-  }
-  return !message;
-}
 
 function PreviewButton({ form }) {
   const { t } = useTranslation('links');
@@ -80,7 +72,7 @@ function LinkForm({ title, initialValues, linkId, draftId }) {
   const createDocument = useCreateDocument('link', draftId);
   const updateLink = useUpdateLink(linkId);
   const cacheLink = useCacheLink();
-  const deleteDraft = useDeleteDraft();
+
   const { sharePayable } = usePayableActions();
   const form = useApiForm({
     initialValues,
@@ -129,11 +121,7 @@ function LinkForm({ title, initialValues, linkId, draftId }) {
         <OfflineNotice message={linkId ? undefined : t('editor.offline')} />
         <LinkFields form={form} isNew={!linkId} />
         {draftId && (
-          <Button
-            variant="text"
-            title={t('documents:drafts.delete')}
-            onPress={async () => (await deleteDraft(draftId)) && leaveEditor()}
-          />
+          <DeleteDraftButton draftId={draftId} onDeleted={leaveEditor} />
         )}
       </ScreenBody>
       <TotalFooter values={form.values}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../api/account';
 import { RowGroup } from '../../components/Card';
 import { CurrencyButton } from '../../components/Documents/CurrencyButton';
 import {
@@ -12,6 +11,7 @@ import {
   StoreRow,
   TaxRow,
   TipsRow,
+  useHasStoreChoice,
 } from '../../components/Documents/DocumentRows';
 import { ItemsCard } from '../../components/Documents/ItemsCard';
 import { NoteRow } from '../../components/Documents/NoteRow';
@@ -22,10 +22,8 @@ import { ExpiryRow } from './ExpiryRow';
 /** The inputs of a Formik `form` with LinkValues. A saved link's notes are on its detail screen. */
 export function LinkFields({ form, isNew }) {
   const { t } = useTranslation('links');
-  const { stores } = useAccount();
-  const { singleUse, storeId } = form.values;
-  // A draft may name a store that the member has lost since.
-  const hasStoreChoice = stores.some(store => store.id !== storeId);
+  const { singleUse } = form.values;
+  const hasStoreChoice = useHasStoreChoice(form);
   return (
     <>
       <View style={styles.titleRow}>

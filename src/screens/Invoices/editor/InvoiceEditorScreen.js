@@ -13,7 +13,11 @@ import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen, ScreenBody } from '../../../components/Screen';
 import { MessageState, QueryFallback } from '../../../components/StateViews';
 import { spacing } from '../../../constants/layout';
-import { DraftBanner, useDeleteDraft, useOpenedDraft } from '../../../drafts';
+import {
+  DeleteDraftButton,
+  DraftBanner,
+  useOpenedDraft,
+} from '../../../drafts';
 import { useDates } from '../../../hooks/useDates';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { isTemplate } from '../../../utils/invoiceText';
@@ -30,7 +34,7 @@ function InvoiceForm({ title, initialValues, id, draftId }) {
   const { t } = useTranslation('invoices');
   const { canTakePayments } = useAccount();
   const isOnline = useIsOnline();
-  const deleteDraft = useDeleteDraft();
+
   const { form, submit, leaveEditor, uploads, isOnServer, pendingIntent } =
     useInvoiceEditor({ initialValues, id, draftId });
   const canSave = isOnServer ? isOnline : canTakePayments;
@@ -65,12 +69,9 @@ function InvoiceForm({ title, initialValues, id, draftId }) {
           </InvoiceFields>
         </View>
         {draftId && !isOnServer && (
-          <Button
-            variant="text"
-            title={t('documents:drafts.delete')}
-            onPress={async () =>
-              (await deleteDraft(draftId)) && leaveEditor(null)
-            }
+          <DeleteDraftButton
+            draftId={draftId}
+            onDeleted={() => leaveEditor(null)}
           />
         )}
       </ScreenBody>

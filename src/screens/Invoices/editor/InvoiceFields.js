@@ -14,6 +14,7 @@ import {
   StoreRow,
   TaxRow,
   TipsRow,
+  useHasStoreChoice,
 } from '../../../components/Documents/DocumentRows';
 import { ItemsCard } from '../../../components/Documents/ItemsCard';
 import { SettingRow } from '../../../components/SettingRow';
@@ -69,9 +70,7 @@ function LanguageRow({ form }) {
 /** The inputs of a Formik `form` with InvoiceValues. `children` follow the pricing rows. */
 export function InvoiceFields({ form, children }) {
   const { t } = useTranslation('invoices');
-  const { stores } = useAccount();
-  // A draft may name a store that the member has lost since.
-  const hasStoreChoice = stores.some(({ id }) => id !== form.values.storeId);
+  const hasStoreChoice = useHasStoreChoice(form);
   return (
     <>
       <View style={styles.heading}>

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSendInvoice } from '../../../api/invoices';
+import { validateWithToast } from '../../../components/Documents/validateWithToast';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { useApiForm } from '../../../hooks/useApiForm';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -97,10 +98,7 @@ export function useInvoiceEditor({ initialValues, id, draftId }) {
   async function submit(intent) {
     intentRef.current = intent;
     form.submitForm();
-    const [message] = Object.values(await form.validateForm());
-    if (message) {
-      showToast(message, 'error');
-    }
+    await validateWithToast(form);
   }
 
   return {
