@@ -162,7 +162,7 @@ test('invoice detail', async ({
 
   await openInvoice(page, t, /Marina Hotel/);
   await capture('invoice-draft');
-  await getButton(page, t('invoices:detail.preview')).click();
+  await getButton(page, t('links:preview.action')).click();
   await page.frameLocator('iframe').first().getByText('عرض سعر.pdf').waitFor();
   await capture('invoice-preview');
   await getButton(page, t('actions.back')).last().click();
