@@ -3,14 +3,20 @@ import { StyleSheet, Text } from 'react-native';
 import { colors } from '../constants/colors';
 import { MAX_FONT_SCALE, textVariants } from '../constants/fonts';
 import { isRtl } from '../constants/layout';
-import { detectDirection } from '../utils/bidi';
+import { listDirections } from '../utils/bidi';
 
 const LAYOUT_DIRECTION = isRtl ? 'rtl' : 'ltr';
 
-/** Text that can be truncated runs in its own direction, so that the ellipsis replaces its end. */
+/**
+ * Text in one script runs in that script's direction, so that its full stop or ellipsis is at its
+ * end. Mixed text follows the layout, unless it can be truncated: then its first letter decides.
+ */
 function selectDirection({ children, numberOfLines }) {
-  const canTruncate = numberOfLines > 0 && typeof children === 'string';
-  return (canTruncate && detectDirection(children)) || LAYOUT_DIRECTION;
+  const directions =
+    typeof children === 'string' ? listDirections(children) : [];
+  const hasOwnDirection =
+    directions.length === 1 || (directions.length > 1 && numberOfLines > 0);
+  return hasOwnDirection ? directions[0] : LAYOUT_DIRECTION;
 }
 
 /** @param {{variant?: keyof textVariants, color?: string, isCentered?: boolean} & import('react-native').TextProps} props */

@@ -1,7 +1,8 @@
 import { isRtl } from '../constants/layout';
 
 const RIGHT_TO_LEFT_MARK = '\u200F';
-const STRONG_CHARACTER = /([A-Za-z])|[\u0621-\u064A\u200F]/;
+const LEFT_TO_RIGHT_CHARACTER = /[A-Za-z]/;
+const RIGHT_TO_LEFT_CHARACTER = /[\u0621-\u064A\u200F]/;
 
 /** Keeps `text`, such as a signed amount or a phone number, left to right inside Arabic text. */
 export function isolateLeftToRight(text) {
@@ -19,8 +20,13 @@ export function joinDetails(...parts) {
   return prefix + presentParts.map(part => `\u2068${part}\u2069`).join(' · ');
 }
 
-/** Returns 'ltr' or 'rtl' by the first Latin or Arabic letter of `text`, or null without one. */
-export function detectDirection(text) {
-  const match = STRONG_CHARACTER.exec(text);
-  return match && (match[1] ? 'ltr' : 'rtl');
+/** Returns the directions of the Latin and Arabic letters in `text`, in order of appearance. */
+export function listDirections(text) {
+  return [
+    { direction: 'ltr', index: text.search(LEFT_TO_RIGHT_CHARACTER) },
+    { direction: 'rtl', index: text.search(RIGHT_TO_LEFT_CHARACTER) },
+  ]
+    .filter(({ index }) => index >= 0)
+    .sort((first, second) => first.index - second.index)
+    .map(({ direction }) => direction);
 }

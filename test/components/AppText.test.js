@@ -21,6 +21,12 @@ describe('in a right-to-left layout', () => {
     expect(screen.getByText(text)).toHaveStyle({ writingDirection });
   });
 
+  test('an English note runs left to right', () => {
+    render(<AppText>Leave with reception.</AppText>);
+
+    expect(screen.getByText(/Leave/)).toHaveStyle({ writingDirection: 'ltr' });
+  });
+
   test('a sentence that starts with a Latin name runs right to left', () => {
     render(<AppText>Bloom يطلب الدفع</AppText>);
 
