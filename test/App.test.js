@@ -108,6 +108,19 @@ describe('the stored query cache', () => {
     expect(await readStoredCache()).not.toMatch(/Layla|Omar/);
   });
 
+  test('is not stored after a sign-out that precedes its first write', async () => {
+    await startApp();
+    await act(() => saveSession({}, 'session-2'));
+    await advanceTime(10);
+    expect(screen.getByText('Layla')).toBeVisible();
+    expect(await readStoredCache()).toBe('');
+
+    await act(clearSession);
+    await flushWrites();
+
+    expect(await readStoredCache()).not.toContain('Layla');
+  });
+
   test('is not shown to a user who signs in right after a sign-out', async () => {
     await startApp();
     fetchCustomerName.mockImplementation(neverResolve);
