@@ -371,8 +371,8 @@ def upgrade() -> None:
             batch_op.f("ix_customers_merchant_id_phone"), ["merchant_id", "phone"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_customers_merchant_id_sort_name_id"),
-            ["merchant_id", "sort_name", "id"],
+            batch_op.f("ix_customers_merchant_id_sort_name_id_search_text"),
+            ["merchant_id", "sort_name", "id", "search_text"],
             unique=False,
         )
 
@@ -1247,7 +1247,7 @@ def downgrade() -> None:
 
     op.drop_table("link_previews")
     with op.batch_alter_table("customers", schema=None) as batch_op:
-        batch_op.drop_index(batch_op.f("ix_customers_merchant_id_sort_name_id"))
+        batch_op.drop_index(batch_op.f("ix_customers_merchant_id_sort_name_id_search_text"))
         batch_op.drop_index(batch_op.f("ix_customers_merchant_id_phone"))
 
     op.drop_table("customers")

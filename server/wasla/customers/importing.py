@@ -16,10 +16,9 @@ from wasla.customers.contacts import (
     clean_name,
     validate_contact,
 )
-from wasla.customers.models import Customer, CustomerSource
+from wasla.customers.models import Customer, CustomerSource, build_customer_search_text
 from wasla.database import build_insert, db, lock_row
 from wasla.limits import MAX_NAME_LENGTH
-from wasla.search import build_search_text
 from wasla.team.models import Member
 
 # Payments wait for SQLite's write lock, which one batch holds for tens of milliseconds.
@@ -118,7 +117,7 @@ def insert_customers(member: Member, rows: list[CustomerValues]) -> int:
                 "merchant_id": member.merchant_id,
                 "created_by": member.id,
                 "source": CustomerSource.IMPORT,
-                "search_text": build_search_text(row.name, row.email, row.phone),
+                "search_text": build_customer_search_text(row.name, row.email, row.phone),
             }
             for row in rows
         ],

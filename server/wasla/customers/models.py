@@ -21,6 +21,10 @@ def build_sort_name(name: str) -> str:
     return build_search_text(name)[:MAX_NAME_LENGTH]
 
 
+def build_customer_search_text(name: str, email: str | None, phone: str | None = None) -> str:
+    return build_search_text(build_sort_name(name), email, phone)
+
+
 def build_default_sort_name(context: DefaultExecutionContext) -> str:
     return build_sort_name(context.get_current_parameters()["name"])  # type: ignore[no-untyped-call]
 
@@ -30,7 +34,8 @@ class Customer(MerchantEntity, Searchable):
     __table_args__ = (
         UniqueConstraint("merchant_id", "email"),
         Index(None, "merchant_id", "phone"),
-        Index(None, "merchant_id", "sort_name", "id"),
+        # With `search_text`, a search for a common name skips the others without reading them.
+        Index(None, "merchant_id", "sort_name", "id", "search_text"),
     )
 
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
@@ -48,4 +53,4 @@ class Customer(MerchantEntity, Searchable):
     def refresh_search_columns(self) -> None:
         """Call after changing `name`, `email` or `phone`."""
         self.sort_name = build_sort_name(self.name)
-        self.search_text = build_search_text(self.name, self.email, self.phone)
+        self.search_text = build_customer_search_text(self.name, self.email, self.phone)

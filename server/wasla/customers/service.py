@@ -4,7 +4,7 @@ from sqlalchemy import delete, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm.exc import StaleDataError
 
-from wasla.customers.models import Customer, CustomerSource
+from wasla.customers.models import Customer, CustomerSource, build_customer_search_text
 from wasla.customers.normalization import parse_phone
 from wasla.customers.queries import select_customers
 from wasla.database import build_insert, db
@@ -13,7 +13,6 @@ from wasla.i18n import _
 from wasla.merchants.models import Country
 from wasla.payables.models import Payable
 from wasla.payments.models import Transaction
-from wasla.search import build_search_text
 from wasla.team.models import Member
 
 
@@ -83,7 +82,7 @@ def upsert_payer(transaction: Transaction, email: str) -> Customer:
             name=name,
             email=email,
             source=CustomerSource.CHECKOUT,
-            search_text=build_search_text(name, email),
+            search_text=build_customer_search_text(name, email),
         )
         # The update changes nothing; it makes RETURNING yield the existing row, locked.
         .on_conflict_do_update(index_elements=["merchant_id", "email"], set_={"email": email})
