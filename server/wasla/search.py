@@ -4,6 +4,7 @@ A migration gives each searchable table a trigram index named `<table>_search`. 
 for LIKE by itself; on SQLite it is an FTS5 table that `match_search` consults.
 """
 
+import re
 import unicodedata
 from typing import Any
 from uuid import UUID
@@ -74,4 +75,4 @@ def match_selected_ids(
 
 def is_model_object(name: str | None, _object_type: str, _parent_names: object) -> bool:
     """Tell Alembic's autogenerate to leave the trigram indexes alone."""
-    return "_search" not in (name or "")
+    return not re.match(r"[a-z]+_search(_|$)", name or "")
