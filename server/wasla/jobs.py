@@ -44,5 +44,9 @@ def init_celery(app: Flask) -> None:
         beat_scheduler="celery.beat:Scheduler",
         broker_connection_max_retries=None,
     )
+    if app.config["CELERY_BROKER_URL"].startswith("redis"):
+        # With it, kombu's attempt to requeue prefetched messages while Redis is down ends the
+        # worker. No message needs requeueing, because beat sends every scan again.
+        celery.conf.broker_transport_options = {"ack_emulation": False}
     celery.set_default()
     app.extensions["celery"] = celery

@@ -1,6 +1,10 @@
 import random
 import threading
+import time
 from collections import Counter
+from contextlib import suppress
+
+import psutil
 
 PROCESSOR_FAULTS = {
     "response_delay_seconds": 11,  # Past the gateway's timeout.
@@ -12,6 +16,8 @@ PROCESSOR_FAULTS = {
     "reordered_webhook_rate": 0.3,
     "network_cost_delay_seconds": 1,
 }
+# Long enough for beat to send more messages than the worker has processes.
+WORKER_STALL_SECONDS = 6
 OUTAGE_TARGETS = ("api0", "api1", "worker", "beat", "redis", "smtp")
 
 
@@ -51,6 +57,21 @@ class FaultInjector:
             self.is_stopping.wait(duration_seconds)
             self.stack.start_smtp()
         else:
-            self.stack.kill_process(target)
+            if target == "redis":
+                self.kill_redis_under_busy_worker()
+            else:
+                self.stack.kill_process(target)
             self.is_stopping.wait(duration_seconds)
             self.stack.start_process(target)
+
+    def kill_redis_under_busy_worker(self):
+        """Stall the worker's pool first, so that it holds prefetched, unacknowledged messages."""
+        pool_processes = psutil.Process(self.stack.processes["worker"].pid).children()
+        for process in pool_processes:
+            with suppress(psutil.NoSuchProcess):
+                process.suspend()
+        time.sleep(WORKER_STALL_SECONDS)
+        self.stack.kill_process("redis")
+        for process in pool_processes:
+            with suppress(psutil.NoSuchProcess):
+                process.resume()
