@@ -50,3 +50,19 @@ export const tones = {
   neutral: { text: '#5C574B', background: '#EFEBE0' },
   gold: { text: colors.goldOnLight, background: colors.iconTile },
 };
+
+/** The colours offered for a merchant's pages and emails. */
+export const BRAND_COLOR_PRESETS = {
+  midnight: '#1A1A2E',
+  forest: '#1F5C4A',
+  teal: '#0F766E',
+  ocean: '#1D4ED8',
+  violet: '#6D28D9',
+  berry: '#9D174D',
+  red: '#B42318',
+  orange: '#C2410C',
+  coffee: '#6B4423',
+  gold: '#D4B06A',
+  blush: '#F4C7C3',
+  sage: '#BFD3C1',
+};

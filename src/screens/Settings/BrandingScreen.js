@@ -1,3 +1,4 @@
+import { BRAND_COLOR_PRESETS } from '../../constants/colors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,11 +14,7 @@ import { getErrorMessage, showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import {
-  BRAND_COLOR_PRESETS,
-  chooseTextColor,
-  parseColor,
-} from './brandColors';
+import { chooseTextColor, parseColor } from './brandColors';
 import { CheckoutPreview } from './CheckoutPreview';
 import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
 
