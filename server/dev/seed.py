@@ -1,12 +1,17 @@
-"""Creates the demo business once: `python -m dev.seed`. The stack must not be running."""
+"""Creates the demo business once: `python -m dev.seed`. The stack must not be running.
+
+It works on a copy of the databases, so an interrupted run leaves them as they were.
+"""
 
 import logging
+import shutil
+import sqlite3
 import threading
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
+from pathlib import Path
 
 from flask import Flask
-from sqlalchemy import select
 from werkzeug.serving import make_server
 
 from dev import settings
@@ -15,17 +20,19 @@ from dev.demo.history import create_history
 from dev.sandbox.app import create_sandbox
 from dev.sandbox.faults import Faults
 from wasla.app import create_app
-from wasla.auth.models import User
 from wasla.config import load_config
-from wasla.database import db
 from wasla.gateway.http import HttpPaymentGateway
+
+STAGING_DIRECTORY = settings.DATA_DIRECTORY / "seed-staging"
+APP_DATABASE_NAME = "wasla.sqlite3"
+SANDBOX_DATABASE_NAME = "sandbox.sqlite3"
 
 
 @contextmanager
 def serve_sandbox() -> Iterator[tuple[Flask, str]]:
-    """Serve the sandbox's own database on a free loopback port; yield the app and its URL."""
+    """Serve the staged sandbox on a free loopback port; yield the app and its URL."""
     sandbox = create_sandbox(
-        settings.DATA_DIRECTORY / "sandbox.sqlite3",
+        STAGING_DIRECTORY / SANDBOX_DATABASE_NAME,
         base_url=settings.SANDBOX_URL,
         webhook_url=f"{settings.API_URL}/webhooks/payments",
     )
@@ -39,16 +46,43 @@ def serve_sandbox() -> Iterator[tuple[Flask, str]]:
         server.shutdown()
 
 
-def seed_demo_business() -> None:
+def has_demo_business() -> bool:
+    with closing(sqlite3.connect(settings.DATA_DIRECTORY / APP_DATABASE_NAME)) as connection:
+        cursor = connection.execute("SELECT 1 FROM users WHERE email = ?", [TEST_LOGINS["owner"]])
+        return cursor.fetchone() is not None
+
+
+def copy_databases(source_directory: Path, target_directory: Path) -> None:
+    """Each copy is one transaction. The app's is last, because it decides `has_demo_business`."""
+    for name in (SANDBOX_DATABASE_NAME, APP_DATABASE_NAME):
+        with (
+            closing(sqlite3.connect(source_directory / name)) as source,
+            closing(sqlite3.connect(target_directory / name)) as target,
+        ):
+            source.backup(target)
+
+
+def create_staged_history() -> None:
     overrides = {"MAIL_SUPPRESS_SEND": True, "RATELIMIT_ENABLED": False}
-    config = {**load_config(settings.build_environment()), **overrides}
+    config = {**load_config(settings.build_environment(STAGING_DIRECTORY)), **overrides}
     with serve_sandbox() as (sandbox, sandbox_url):
         app = create_app(config, HttpPaymentGateway(sandbox_url, settings.PROCESSOR_SECRET_KEY))
-        with app.app_context():
-            is_seeded = db.session.scalar(select(User.id).filter_by(email=TEST_LOGINS["owner"]))
-        if not is_seeded:
-            create_history(app, sandbox)
-            print(f"Created the demo business. Sign in as {', '.join(TEST_LOGINS.values())}.")
+        create_history(app, sandbox)
+
+
+def seed_demo_business() -> None:
+    shutil.rmtree(STAGING_DIRECTORY, ignore_errors=True)
+    if has_demo_business():
+        return
+    STAGING_DIRECTORY.mkdir()
+    copy_databases(settings.DATA_DIRECTORY, STAGING_DIRECTORY)
+    create_staged_history()
+    shutil.copytree(
+        STAGING_DIRECTORY / "files", settings.DATA_DIRECTORY / "files", dirs_exist_ok=True
+    )
+    copy_databases(STAGING_DIRECTORY, settings.DATA_DIRECTORY)
+    shutil.rmtree(STAGING_DIRECTORY)
+    print(f"Created the demo business. Sign in as {', '.join(TEST_LOGINS.values())}.")
 
 
 if __name__ == "__main__":
