@@ -5,34 +5,24 @@ from typing import Any
 from uuid import UUID
 
 from flask import Blueprint, Response, request
-from flask_limiter import RateLimitExceeded
 
 from wasla.blueprints import ArgumentsParser
 from wasla.checkout import service
+from wasla.checkout.attempt_limits import limit_attempts_per_address, release_successful_attempt
 from wasla.checkout.cookies import read_payer
 from wasla.checkout.panels import is_preview
-from wasla.checkout.queries import has_attempt_with_key
 from wasla.checkout.rendering import render_public_page
 from wasla.checkout.schemas import AttemptCreateSchema, AttemptSchema, TipQuoteSchema
 from wasla.checkout.tips import parse_tip, quote_tip
 from wasla.database import db
-from wasla.errors import (
-    ApiError,
-    ForbiddenError,
-    NotFoundError,
-)
+from wasla.errors import ApiError, ForbiddenError, NotFoundError
 from wasla.gateway.interface import GatewayUnavailableError
 from wasla.i18n import _
 from wasla.idempotency import read_idempotent_request
-from wasla.limits import limiter
 from wasla.payables.pricing import validate_amount_limit
-from wasla.payables.queries import fetch_payable_by_token, find_payable_by_token
+from wasla.payables.queries import fetch_payable_by_token
 from wasla.payments import attempts
-from wasla.payments.models import Transaction, TransactionState
-
-# Against card testing. Successful payments do not count, so a busy link is never limited.
-FAILURES_PER_ADDRESS = "10 per 10 minutes"
-FAILURE_SCOPE = "payment-failures"
+from wasla.payments.models import Transaction
 
 blueprint = Blueprint("checkout_attempts", __name__, url_prefix="/p/<token>")
 
@@ -55,24 +45,8 @@ def fetch_own_attempt(token: str, attempt_id: UUID) -> Transaction:
     return attempt
 
 
-def is_replay() -> bool:
-    """A repeated request charges nothing new, and must learn its outcome even past a limit."""
-    payable, payer = find_payable_by_token((request.view_args or {})["token"]), read_payer()
-    key = request.headers.get("Idempotency-Key", "")
-    if payable is None or payer is None or not key.isprintable():
-        return False
-    return has_attempt_with_key(payable, payer.key_prefix + key)
-
-
-def reports_failure(response: Response) -> bool:
-    return (response.json or {}).get("state") == TransactionState.FAILED
-
-
 def report_outcome(attempt: Transaction) -> Any:
-    """A failed challenge counts toward the address's limit, but the payer always learns of it."""
-    if attempt.state is TransactionState.FAILED:
-        with suppress(RateLimitExceeded), limiter.shared_limit(FAILURES_PER_ADDRESS, FAILURE_SCOPE):
-            pass
+    release_successful_attempt(attempt)
     return AttemptSchema().dump(attempt)
 
 
@@ -93,9 +67,7 @@ def get_tip_quote(token: str) -> Any:
 
 
 @blueprint.post("/attempts")
-@limiter.shared_limit(
-    FAILURES_PER_ADDRESS, FAILURE_SCOPE, deduct_when=reports_failure, exempt_when=is_replay
-)
+@limit_attempts_per_address
 def start_attempt(token: str) -> Any:
     payable, payer = fetch_payable_by_token(token), read_payer()
     if payer is None:

@@ -6,7 +6,7 @@ from wasla.checkout.payers import ATTEMPT_VISIBILITY, Payer
 from wasla.clock import get_utc_now
 from wasla.database import db
 from wasla.payables.models import Payable
-from wasla.payments.models import Transaction, TransactionState
+from wasla.payments.models import Transaction
 
 
 def find_current_attempt(payable: Payable, payer: Payer) -> Transaction | None:
@@ -33,10 +33,10 @@ def has_attempt_with_key(payable: Payable, idempotency_key: str) -> bool:
     return db.session.scalar(statement) is not None
 
 
-def count_failed_attempts(payable: Payable, since: datetime) -> int:
+def count_unsuccessful_attempts(payable: Payable, since: datetime) -> int:
     statement = select(func.count()).where(
         Transaction.source_id == payable.id,
         Transaction.created_at > since,
-        Transaction.state == TransactionState.FAILED,
+        Transaction.captured_at.is_(None),
     )
     return db.session.scalars(statement).one()

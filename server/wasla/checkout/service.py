@@ -1,14 +1,14 @@
 """What the payment page does: count itself as opened, and start and follow an attempt."""
 
-from datetime import timedelta
 from typing import Any
 
+from wasla.checkout.attempt_limits import enforce_payable_limit
 from wasla.checkout.payers import Payer
-from wasla.checkout.queries import count_failed_attempts, find_current_attempt
+from wasla.checkout.queries import find_current_attempt
 from wasla.checkout.schemas import ShippingAddressSchema
 from wasla.clock import get_utc_now
 from wasla.database import db, lock_row
-from wasla.errors import ConflictError, RateLimitedError
+from wasla.errors import ConflictError
 from wasla.i18n import _
 from wasla.idempotency import IdempotentRequest, find_replayed_row
 from wasla.payables.models import Payable, PayableType
@@ -16,10 +16,6 @@ from wasla.payables.signals import payable_opened
 from wasla.payments import attempts
 from wasla.payments.models import PaymentMethod, Transaction, TransactionState
 from wasla.rates.service import get_rates
-
-# Against card testing. Counted in the database, so that it covers failures that arrive by webhook.
-MAX_FAILURE_COUNT = 30
-FAILURE_WINDOW = timedelta(minutes=10)
 
 
 def mark_opened(payable: Payable) -> None:
@@ -69,11 +65,6 @@ def require_current_page(payable: Payable, payer: Payer, body: dict[str, Any]) -
         raise ConflictError("page_changed", _("This page has changed. Check it and pay again."))
 
 
-def enforce_failure_limit(payable: Payable) -> None:
-    if count_failed_attempts(payable, get_utc_now() - FAILURE_WINDOW) >= MAX_FAILURE_COUNT:
-        raise RateLimitedError
-
-
 def start_attempt(
     payable: Payable, payer: Payer, body: dict[str, Any], request: IdempotentRequest
 ) -> Transaction:
@@ -82,7 +73,7 @@ def start_attempt(
     lock_row(payable)
     if find_replayed_row(Transaction, payable.merchant_id, request) is None:
         require_current_page(payable, payer, body)
-        enforce_failure_limit(payable)
+        enforce_payable_limit(payable)
     return attempts.pay_payable(payable, build_attempt_details(payable, body), request)
 
 
