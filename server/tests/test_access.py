@@ -165,6 +165,7 @@ CASES = [
     Case("POST /invoices/$invoice/resend", "manager_record"),
     Case("POST /invoices/$invoice/duplicate", "manager_record", {}),
     Case("POST /invoices/$invoice/mark-paid", "manager_record", {"method": "cash"}),
+    Case("POST /invoices/$invoice/mark-unpaid", "manager_record"),
     Case("POST /invoices/$invoice/void", "manager_record"),
     Case("POST /invoices/$draft/attachments", "manager_record", file=PDF_CONTENT),
     Case("GET /invoices/$draft/attachments/$attachment", "manager_record"),

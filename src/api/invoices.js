@@ -81,6 +81,13 @@ export function useMarkInvoicePaid() {
 }
 
 /** `mutate(id)` */
+export function useMarkInvoiceUnpaid() {
+  return useInvoiceMutation(id =>
+    apiClient.post(`/invoices/${id}/mark-unpaid`),
+  );
+}
+
+/** `mutate(id)` */
 export function useDeleteInvoice() {
   return useMutation({ mutationFn: id => apiClient.delete(`/invoices/${id}`) });
 }

@@ -36,6 +36,15 @@ def cancel_reminders(invoice: Invoice) -> None:
     )
 
 
+def restore_future_reminders(invoice: Invoice) -> None:
+    """Reverse `cancel_reminders` in the caller's transaction, except for times already past."""
+    db.session.execute(
+        update(Reminder)
+        .where(Reminder.invoice_id == invoice.id, Reminder.send_at > get_utc_now())
+        .values(cancelled_at=None)
+    )
+
+
 def queue_reminder(reminder: Reminder) -> None:
     lock_row(reminder)
     # An overlapping run may have queued it, or a payment cancelled it, since the scan.

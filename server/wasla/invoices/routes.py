@@ -145,6 +145,16 @@ def mark_invoice_paid(body: dict[str, Any], invoice_id: UUID) -> InvoiceDetails:
     return load_invoice_details(invoice)
 
 
+@blueprint.post("/<uuid:invoice_id>/mark-unpaid")
+@require_member
+@blueprint.response(200, InvoiceSchema)
+def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetails:
+    """Reopen an invoice that was marked as paid. Refused for one that was paid online."""
+    invoice = fetch_invoice(get_current_member(), invoice_id)
+    service.mark_invoice_unpaid(invoice, get_current_member())
+    return load_invoice_details(invoice)
+
+
 @blueprint.post("/<uuid:invoice_id>/duplicate")
 @require_member
 @blueprint.arguments(ClientIdSchema, required=False)

@@ -1,6 +1,6 @@
 """The state changes of an invoice. Each locks the invoice first and checks afterwards."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import select, update
 
@@ -8,6 +8,7 @@ from wasla.clock import get_utc_now
 from wasla.customers.queries import build_missing_customer_error
 from wasla.database import db, lock_row
 from wasla.errors import ConflictError, FieldError
+from wasla.formatting import format_date_time
 from wasla.i18n import _
 from wasla.invoices.dates import Recurrence, get_local_today
 from wasla.invoices.issuing import (
@@ -18,14 +19,16 @@ from wasla.invoices.issuing import (
 )
 from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice, ManualPaymentMethod
 from wasla.invoices.queries import list_invoice_emails
-from wasla.invoices.reminders import cancel_reminders
+from wasla.invoices.reminders import cancel_reminders, restore_future_reminders
 from wasla.invoices.series import start_series
 from wasla.merchants.models import TIME_ZONES, Merchant
 from wasla.merchants.onboarding import require_payments_enabled
+from wasla.notes.service import add_note
 from wasla.payables.models import PayableState
 from wasla.payables.pricing import validate_chargeable_amount
 from wasla.payables.service import lock_unpaid_payable, void_payable
 from wasla.rates.service import get_rates
+from wasla.team.models import Member
 
 MAX_DAILY_EMAIL_COUNT = 10
 
@@ -111,6 +114,35 @@ def mark_invoice_paid(invoice: Invoice, method: ManualPaymentMethod) -> None:
         invoice.paid_at = get_utc_now()
         invoice.manual_payment_method = method
         cancel_reminders(invoice)
+    db.session.commit()
+
+
+def describe_reversed_payment(invoice: Invoice, paid_at: datetime) -> str:
+    time = format_date_time(paid_at, invoice.merchant.time_zone)
+    if invoice.manual_payment_method is ManualPaymentMethod.CASH:
+        return _("Marked as unpaid. It had been marked as paid in cash on %(time)s.", time=time)
+    return _(
+        "Marked as unpaid. It had been marked as paid by bank transfer on %(time)s.", time=time
+    )
+
+
+def mark_invoice_unpaid(invoice: Invoice, member: Member) -> None:
+    """Reverse `mark_invoice_paid`, and record that in a note by `member`.
+
+    An invoice that is unpaid already stays unchanged.
+    """
+    lock_row(invoice)
+    require_issued(invoice)
+    if invoice.paid_at is not None:
+        if invoice.manual_payment_method is None:
+            message = _("This invoice was paid online. Refund the payment instead.")
+            raise ConflictError("paid_online", message)
+        add_note(member, describe_reversed_payment(invoice, invoice.paid_at), invoice.id)
+        invoice.paid_at = None
+        invoice.manual_payment_method = None
+        # After the due date, `current_state` reports either of these as OVERDUE.
+        invoice.state = PayableState.VIEWED if invoice.opened_at else PayableState.SENT
+        restore_future_reminders(invoice)
     db.session.commit()
 
 

@@ -98,6 +98,7 @@ export function InvoiceFooter({ invoice }) {
   const { t } = useTranslation('invoices');
   const isOnline = useIsOnline();
   const { duplicatePayable, sharePayable } = usePayableActions();
+  const { markUnpaid, isPending } = useInvoiceActions(invoice);
   const [isMarkingPaid, setIsMarkingPaid] = useState(false);
 
   if (invoice.state === 'draft') {
@@ -122,6 +123,15 @@ export function InvoiceFooter({ invoice }) {
         </ScreenFooter>
       ) : (
         <ScreenFooter>
+          {invoice.manualPaymentMethod && (
+            <Button
+              variant="secondary"
+              title={t('markUnpaid.action')}
+              disabled={!isOnline}
+              isLoading={isPending}
+              onPress={markUnpaid}
+            />
+          )}
           <Button
             icon="content-duplicate"
             title={t('detail.duplicate')}

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import {
   useDeleteInvoice,
+  useMarkInvoiceUnpaid,
   useResendInvoice,
   useSendInvoice,
 } from '../../../api/invoices';
 import { useConfirm } from '../../../components/ConfirmDialog';
 import { showErrorToast, showToast } from '../../../components/Toast';
 import { useAdapters } from '../../../hooks/useAdapters';
+import { useMoney } from '../../../hooks/useMoney';
 import { isolateLeftToRight } from '../../../utils/bidi';
 import { describeSendResult } from '../../../utils/invoiceText';
 import { useConfirmSend } from '../useConfirmSend';
@@ -24,10 +26,12 @@ export function useInvoiceActions(invoice) {
   const { t } = useTranslation('invoices');
   const navigation = useNavigation();
   const { clipboard } = useAdapters();
+  const { formatMoney } = useMoney();
   const confirm = useConfirm();
   const confirmSend = useConfirmSend();
   const sending = useSendInvoice();
   const resending = useResendInvoice();
+  const reopening = useMarkInvoiceUnpaid();
   const deletion = useDeleteInvoice();
   const email = isolateLeftToRight(invoice.recipientEmail);
 
@@ -51,6 +55,23 @@ export function useInvoiceActions(invoice) {
     if (isConfirmed) {
       await runMutation(resending, invoice.id, () =>
         showToast(t('resend.done', { email })),
+      );
+    }
+  }
+
+  async function markUnpaid() {
+    const { number, amountMinor, currency } = invoice;
+    const isConfirmed = await confirm({
+      icon: 'undo-variant',
+      title: t('markUnpaid.title', { number }),
+      message: t('markUnpaid.message', {
+        amount: formatMoney(amountMinor, currency),
+      }),
+      confirmLabel: t('markUnpaid.action'),
+    });
+    if (isConfirmed) {
+      await runMutation(reopening, invoice.id, () =>
+        showToast(t('markUnpaid.done', { number })),
       );
     }
   }
@@ -79,8 +100,11 @@ export function useInvoiceActions(invoice) {
   return {
     sendDraft,
     resendEmail,
+    markUnpaid,
     deleteDraft,
     copyLink,
-    isPending: sending.isPending || resending.isPending || deletion.isPending,
+    isPending: [sending, resending, reopening, deletion].some(
+      mutation => mutation.isPending,
+    ),
   };
 }
