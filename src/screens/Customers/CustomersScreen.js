@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { MessageState } from '../../components/StateViews';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { ImportBanner } from './Import/ImportBanner';
 
 export function CustomersScreen({ navigation }) {
   const { t } = useTranslation('customers');
@@ -82,6 +83,7 @@ export function CustomersScreen({ navigation }) {
       </TabHeader>
       <PagedList
         query={query}
+        header={<ImportBanner onPress={openImport} />}
         empty={empty}
         renderRow={customer => (
           <CustomerRow

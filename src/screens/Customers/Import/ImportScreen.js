@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useImportCustomers } from '../../../api/customers';
 import { ScreenHeader } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { showErrorToast, showToast } from '../../../components/Toast';
@@ -11,20 +10,30 @@ import { ContactPicker } from './ContactPicker';
 import { ImportProgress } from './ImportProgress';
 import { ImportReport } from './ImportReport';
 import { ImportSources } from './ImportSources';
+import { useImportJob } from './useImportJob';
 
 /** The steps of an import: the source, the contact picker if chosen, progress, then the report. */
 export function ImportScreen({ navigation }) {
   const { t } = useTranslation('customers');
   const { documentPicker } = useAdapters();
   const [isPickingContacts, setIsPickingContacts] = useState(false);
-  const [progress, setProgress] = useState(0);
-  const customerImport = useImportCustomers(setProgress);
-  const source = customerImport.variables;
+  const { job, startJob, dismissResult } = useImportJob();
+  const isFile = Boolean(job?.source.file);
 
-  function startImport(nextSource) {
+  useEffect(
+    () => navigation.addListener('beforeRemove', dismissResult),
+    [navigation, dismissResult],
+  );
+
+  async function startImport(source) {
     setIsPickingContacts(false);
-    setProgress(0);
-    customerImport.mutate(nextSource);
+    const status = await startJob(source);
+    if (!navigation.isFocused()) {
+      showToast(
+        t(`job.${status}.toast`),
+        status === 'failed' ? 'error' : 'success',
+      );
+    }
   }
 
   async function pickFile() {
@@ -52,21 +61,21 @@ export function ImportScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title={t('import.title')} />
-      {customerImport.isPending && (
-        <ImportProgress progress={progress} isFile={Boolean(source.file)} />
+      {job?.status === 'running' && (
+        <ImportProgress progress={job.progress} isFile={isFile} />
       )}
-      {customerImport.isSuccess && (
+      {job?.status === 'finished' && (
         <ImportReport
-          report={customerImport.data}
-          isFile={Boolean(source.file)}
-          onRestart={customerImport.reset}
+          report={job.report}
+          isFile={isFile}
+          onRestart={dismissResult}
           onDone={() => navigation.goBack()}
         />
       )}
-      {(customerImport.isIdle || customerImport.isError) && (
+      {(!job || job.status === 'failed') && (
         <ImportSources
-          error={customerImport.error}
-          onRetry={() => startImport(source)}
+          error={job?.error}
+          onRetry={() => startImport(job.source)}
           onPickContacts={() => setIsPickingContacts(true)}
           onPickFile={pickFile}
         />
