@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getRefundRequestKey } from '../utils/storageKeys';
+import { useAccount } from './account';
 import { apiClient, buildIdempotencyConfig } from './client';
 import { usePagedQuery } from './pagedQuery';
+import { createRefundStorage } from './refundStorage';
 import { POLL_INTERVAL_MS } from './transactions';
 
 /** @typedef {import('./schema').components['schemas']['Refund']} Refund */
@@ -18,40 +18,33 @@ export const refundKeys = {
   unconfirmed: transactionId => ['refunds', 'unconfirmed', transactionId],
 };
 
-/** @returns {Promise<?RefundRequest>} */
-async function loadRefundRequest(transactionId) {
-  return JSON.parse(
-    await AsyncStorage.getItem(getRefundRequestKey(transactionId)),
-  );
-}
-
 /** Whether the server has refused the request itself, so that no refund exists for its key. */
 export function isRefundRefusal(error) {
   return [400, 403, 404, 422].includes(error.status);
 }
 
 /**
- * Stores `request`, then sends it. While an earlier request for the transaction is unanswered,
- * that one is sent instead, so that a retry never refunds twice.
+ * Stores `request`, then sends it. While an earlier request of the member for the transaction is
+ * unanswered, that one is sent instead, so that a retry never refunds twice.
  *
  * @param {RefundRequest} request
  * @returns {Promise<Refund>}
  */
-export async function sendRefundRequest(transactionId, request) {
-  const storageKey = getRefundRequestKey(transactionId);
-  const sentRequest = (await loadRefundRequest(transactionId)) ?? request;
-  await AsyncStorage.setItem(storageKey, JSON.stringify(sentRequest));
+export async function sendRefundRequest(memberId, transactionId, request) {
+  const storage = createRefundStorage(memberId, transactionId);
+  const sentRequest = (await storage.loadRequest()) ?? request;
+  await storage.saveRequest(sentRequest);
   try {
     const refund = await apiClient.post(
       `/transactions/${transactionId}/refunds`,
       sentRequest.body,
       buildIdempotencyConfig(sentRequest.idempotencyKey),
     );
-    await AsyncStorage.removeItem(storageKey);
+    await storage.removeRequest();
     return refund;
   } catch (error) {
     if (isRefundRefusal(error)) {
-      await AsyncStorage.removeItem(storageKey);
+      await storage.removeRequest();
     }
     throw error;
   }
@@ -59,9 +52,10 @@ export async function sendRefundRequest(transactionId, request) {
 
 /** `mutate(request)` sends a RefundRequest. */
 export function useSendRefund(transactionId, options) {
+  const { member } = useAccount();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: request => sendRefundRequest(transactionId, request),
+    mutationFn: request => sendRefundRequest(member.id, transactionId, request),
     // After an error the stored request has changed, and the refundable amount may have.
     onError: () => {
       queryClient.invalidateQueries({ queryKey: ['refunds'] });
@@ -73,9 +67,10 @@ export function useSendRefund(transactionId, options) {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<?RefundRequest>} */
 export function useUnconfirmedRefund(transactionId) {
+  const { member } = useAccount();
   return useQuery({
     queryKey: refundKeys.unconfirmed(transactionId),
-    queryFn: () => loadRefundRequest(transactionId),
+    queryFn: () => createRefundStorage(member.id, transactionId).loadRequest(),
     networkMode: 'always',
     gcTime: 0,
     meta: { isTransient: true },

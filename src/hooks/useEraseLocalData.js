@@ -7,21 +7,24 @@ import { listOpenedTransactionIds } from '../api/transactions';
 import { deleteUserDrafts } from '../drafts';
 import {
   getChargeStoreKey,
+  getLegacyRefundKey,
   getPaymentKeyPrefix,
-  getRefundRequestKey,
+  getRefundKeyPrefix,
 } from '../utils/storageKeys';
 import { listStorageKeys } from '../utils/storedRecords';
 
 /**
- * A refund request names no member, and another member's must stay, so only those of
+ * A legacy refund request names no member, and another member's must stay, so only those of
  * `transactionIds` are deleted.
  */
 async function deleteMemberRecords(memberId, transactionIds) {
   const paymentKeys = await listStorageKeys(getPaymentKeyPrefix(memberId));
+  const refundKeys = await listStorageKeys(getRefundKeyPrefix(memberId));
   await AsyncStorage.removeMany([
     ...paymentKeys,
+    ...refundKeys,
     getChargeStoreKey(memberId),
-    ...transactionIds.map(getRefundRequestKey),
+    ...transactionIds.map(getLegacyRefundKey),
   ]);
 }
 

@@ -4,6 +4,8 @@ export const getPaymentKeyPrefix = memberId => `wasla.payments.${memberId}.`;
 
 export const getChargeStoreKey = memberId => `wasla.chargeStore.${memberId}`;
 
-// The same refund must not be entered again after the next sign-in, whoever signs in.
-export const getRefundRequestKey = transactionId =>
+export const getRefundKeyPrefix = memberId => `wasla.refunds.${memberId}.`;
+
+/** The key of a refund request that has no format version and names no member. */
+export const getLegacyRefundKey = transactionId =>
   `wasla.refundRequest.${transactionId}`;
