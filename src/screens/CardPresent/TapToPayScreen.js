@@ -81,7 +81,6 @@ export function TapToPayScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {' '}
       {action && (
         <Button
           variant="gold"
