@@ -6,14 +6,28 @@ import { AppText, Caption } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Touchable } from './Touchable';
 
+const MIN_TEXT_WIDTH = 104;
+
+/** `end` follows the text, or wraps below it if the text would get less than MIN_TEXT_WIDTH. */
+function RowLine({ end, children }) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.text}>{children}</View>
+      {end}
+    </View>
+  );
+}
+
 /**
  * A record: an `icon` tile or `leading` element, a title and subtitle, and at the end a `value`
- * above a `trailing` element. `as` replaces the Touchable, for rows inside a swipeable.
+ * above a `trailing` element. A line count of 0 never truncates. `as` replaces the Touchable, for
+ * rows inside a swipeable.
  */
 export function ListRow({
   icon,
   leading,
   title,
+  titleLineCount = 1,
   subtitle,
   subtitleLineCount = 1,
   value,
@@ -23,23 +37,34 @@ export function ListRow({
   as: Container = onPress ? Touchable : View,
   ...containerProps
 }) {
+  const titleText = (
+    <AppText variant="bodyStrong" numberOfLines={titleLineCount || undefined}>
+      {title}
+    </AppText>
+  );
+  const subtitleText = subtitle ? (
+    <Caption numberOfLines={subtitleLineCount || undefined}>{subtitle}</Caption>
+  ) : null;
+  const valueText = value ? (
+    <AppText variant="bodyStrong">{value}</AppText>
+  ) : null;
+
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
       {icon ? <IconTile name={icon} /> : leading}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <Caption numberOfLines={subtitleLineCount}>{subtitle}</Caption>
-        ) : null}
+      <View style={styles.content}>
+        {value ? (
+          <>
+            <RowLine end={valueText}>{titleText}</RowLine>
+            <RowLine end={trailing}>{subtitleText}</RowLine>
+          </>
+        ) : (
+          <RowLine end={trailing}>
+            {titleText}
+            {subtitleText}
+          </RowLine>
+        )}
       </View>
-      {value || trailing ? (
-        <View style={styles.end}>
-          {value ? <AppText variant="bodyStrong">{value}</AppText> : null}
-          {trailing}
-        </View>
-      ) : null}
       {hasChevron && <Icon name="chevron-right" color={colors.textSecondary} />}
     </Container>
   );
@@ -55,6 +80,13 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
     backgroundColor: colors.card,
   },
-  text: { flex: 1, gap: 1 },
-  end: { alignItems: 'flex-end', gap: 2 },
+  content: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.smallGap,
+    rowGap: 2,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 1 },
 });

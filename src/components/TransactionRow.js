@@ -27,10 +27,10 @@ export function TransactionRow({ transaction, showsDate = false }) {
   const { formatShortDate, formatTime } = useDates();
   const { id, method, state, title, createdAt } = transaction;
   const payer = transaction.payerName ?? transaction.payerEmail;
-  const detail =
+  const description =
     state === 'failed'
       ? describeFailure(transaction.failureCode).title
-      : (payer && title) || describeCard(transaction);
+      : payer && title;
 
   return (
     <ListRow
@@ -38,8 +38,10 @@ export function TransactionRow({ transaction, showsDate = false }) {
       title={payer || title || t(`methods.${method}`)}
       subtitle={joinDetails(
         showsDate ? formatShortDate(createdAt) : formatTime(createdAt),
-        detail,
+        description || describeCard(transaction, { isShort: true }),
       )}
+      // Truncation would cut off the card's last 4 digits.
+      subtitleLineCount={description ? 2 : 0}
       value={formatMoney(transaction.amountMinor, transaction.currency)}
       trailing={<TransactionStatePill state={state} />}
       onPress={() => navigation.navigate('TransactionDetail', { id })}

@@ -1,13 +1,16 @@
 import i18n from '../i18n';
 import { isolateLeftToRight } from './bidi';
 
-/** Returns "Visa •••• 4242", or an empty string before the card is known. */
-export function describeCard({ cardBrand, last4 }) {
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Returns "Visa •••• 4242", with `isShort` "Visa 4242", or '' before the card is known. */
+export function describeCard({ cardBrand, last4 }, { isShort = false } = {}) {
   if (!last4) {
     return '';
   }
   const brand = i18n.t([`cardBrands.${cardBrand}`, 'cardBrands.other']);
-  return isolateLeftToRight(`${brand} •••• ${last4}`);
+  const parts = isShort ? [brand, last4] : [brand, '••••', last4];
+  return isolateLeftToRight(parts.join(NO_BREAK_SPACE));
 }
 
 /** Returns `title`, a few words for a list, and `advice`, which says what to do next. */
