@@ -1,20 +1,27 @@
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { ApiError } from '../api/ApiError';
 import { colors, tones } from '../constants/colors';
-import { radii, spacing } from '../constants/layout';
+import { radii, sizes, spacing } from '../constants/layout';
+import { useBottomMargin } from '../hooks/useInsets';
 import i18n from '../i18n';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-function ToastBody({ type, text1, isVisible }) {
+const FOOTER_CLEARANCE = sizes.button + 2 * spacing.gap;
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 5000;
+
+let isValidationToastLatest = false;
+
+function ToastBody({ type, text1, isVisible, hide }) {
   if (!isVisible) {
     return null;
   }
   return (
-    <View style={styles.toast}>
+    <Pressable accessible={false} onPress={() => hide()} style={styles.toast}>
       <Icon
         name={type === 'error' ? 'alert-circle' : 'check-circle'}
         color={tones[type].text}
@@ -22,7 +29,7 @@ function ToastBody({ type, text1, isVisible }) {
       <AppText variant="bodyMedium" style={styles.message}>
         {text1}
       </AppText>
-    </View>
+    </Pressable>
   );
 }
 
@@ -31,14 +38,43 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost() {
   const topOffset = useSafeAreaInsets().top + spacing.smallGap;
-  return <Toast config={TOAST_CONFIG} topOffset={topOffset} />;
+  const bottomOffset = useBottomMargin() + FOOTER_CLEARANCE;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={topOffset}
+      bottomOffset={bottomOffset}
+    />
+  );
 }
 
 /** @param {'success'|'error'} type */
 export function showToast(message, type = 'success') {
-  const visibilityTime = type === 'error' ? 5000 : 2500;
+  const visibilityTime =
+    type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type, text1: message, visibilityTime });
+  isValidationToastLatest = false;
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Shows a form's error above the ScreenFooter whose button was pressed. */
+export function showValidationToast(message) {
+  Toast.show({
+    type: 'error',
+    text1: message,
+    position: 'bottom',
+    visibilityTime: SHORT_DURATION_MS,
+  });
+  isValidationToastLatest = true;
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Leaves any other toast showing. */
+export function hideValidationToast() {
+  if (isValidationToastLatest) {
+    Toast.hide();
+    isValidationToastLatest = false;
+  }
 }
 
 /** Returns the text for the user: only an ApiError's message is written for them. */

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { calculateTotals } from '../../utils/totals';
 import { AppText, Caption } from '../AppText';
 import { ScreenFooter } from '../Screen';
+import { hideValidationToast } from '../Toast';
 
 // A longer total uses smaller type, so that it fits beside the button on a 360-point screen.
 const FULL_SIZE_CHARACTER_COUNT = 8;
@@ -19,6 +21,10 @@ export function TotalFooter({ values, children }) {
   const isLong =
     formatAmount(amountMinor, values.currency).length >
     FULL_SIZE_CHARACTER_COUNT;
+
+  // The toast above this footer is out of date after an edit, and after leaving the editor.
+  useEffect(() => hideValidationToast, [values]);
+
   return (
     <ScreenFooter>
       <View accessible aria-live="polite">
