@@ -15,6 +15,7 @@ import { useBottomMargin } from '../hooks/useInsets';
 import { AppText } from './AppText';
 import { RowGroup } from './Card';
 import { OptionRow } from './SettingRow';
+import { hideValidationToast } from './Toast';
 import { Touchable } from './Touchable';
 
 const FULL_HEIGHT = ['100%'];
@@ -50,6 +51,20 @@ function Handle() {
   );
 }
 
+/**
+ * An update that commits as the library removes a sheet's portal adds that portal again, where it
+ * would stay as an invisible modal. `Container` renders nothing after `markDismissed`.
+ */
+function createPortalGuard() {
+  let isDismissed = false;
+  return {
+    Container: ({ children }) => (isDismissed ? null : children),
+    markDismissed() {
+      isDismissed = true;
+    },
+  };
+}
+
 function PresentedSheet({
   isOpen,
   onDismiss,
@@ -59,6 +74,7 @@ function PresentedSheet({
   children,
 }) {
   const modalRef = useRef(null);
+  const [portalGuard] = useState(createPortalGuard);
   const topInset = useSafeAreaInsets().top + spacing.gutter;
   const paddingBottom = useBottomMargin() + spacing.smallGap;
 
@@ -72,6 +88,7 @@ function PresentedSheet({
       modal.dismiss();
       return undefined;
     }
+    hideValidationToast();
     modal.present();
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
@@ -91,13 +108,17 @@ function PresentedSheet({
       accessibilityLabel={null}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      containerComponent={portalGuard.Container}
       handleComponent={Handle}
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={topInset}
-      onDismiss={onDismiss}
+      onDismiss={() => {
+        portalGuard.markDismissed();
+        onDismiss();
+      }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -120,8 +141,7 @@ function PresentedSheet({
   );
 }
 
-// An update that commits as the library removes a sheet's portal adds that portal again, where it
-// stays as an invisible modal. A closing sheet therefore ignores new props.
+// A closing sheet ignores new props, so that its content does not change as it slides away.
 const StableSheet = memo(
   PresentedSheet,
   (previous, next) => !previous.isOpen && !next.isOpen,
