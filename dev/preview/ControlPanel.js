@@ -24,6 +24,7 @@ const SWITCH_LABELS = {
   isOnline: 'Online',
   isTapToPaySupported: 'Tap to Pay supported',
   isNfcEnabled: 'NFC on',
+  isWebPageReachable: 'Web pages load',
   isCameraAvailable: 'Has a camera',
   isCameraAccessGranted: 'Camera allowed',
   isContactsAccessGranted: 'Contacts allowed',

@@ -6,6 +6,8 @@ const TAPPED_CARD_NUMBERS = {
   succeeded: '4242424242424242',
   failed: '4000000000000002',
   requires_auth: '4000000000003220',
+  // It fails the Luhn check, so the sandbox issues no token.
+  refused: '4242424242424241',
 };
 
 /** Resolves after `delayMs`, or as soon as `signal` is aborted. */

@@ -2,6 +2,7 @@ export const CARD_ENTRY_OUTCOMES = [
   'succeeded',
   'failed',
   'requires_auth',
+  'refused',
   'read_failed',
   'timed_out',
   'unreachable',
@@ -10,6 +11,7 @@ export const CARD_ENTRY_OUTCOMES = [
 /** The simulated state of the phone, which the preview's panel and the browser flows change. */
 let simulation = {
   isOnline: true,
+  isWebPageReachable: true,
   isContactsAccessGranted: true,
   isCameraAccessGranted: true,
   isCameraAvailable: true,

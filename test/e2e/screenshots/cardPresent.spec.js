@@ -7,7 +7,11 @@ const {
   startTap,
   switchAppAndReturn,
 } = require('../support/cardPresent');
-const { startCharge } = require('../support/charge');
+const {
+  getStatusHeading,
+  startCharge,
+  submitCard,
+} = require('../support/charge');
 const { test } = require('../support/fixtures');
 
 const SMALL_SCREEN = { width: 360, height: 640 };
@@ -42,6 +46,20 @@ test('key card', async ({ page, openApp, owner, capture, t }) => {
 
   await page.frameLocator('iframe').getByRole('heading').waitFor();
   await capture('card-challenge');
+});
+
+test('a challenge that fails to load', async ({
+  page,
+  openApp,
+  owner,
+  capture,
+  t,
+}) => {
+  await openApp(owner, { isWebPageReachable: false });
+  await startCharge(page, t, '240', 'keyed');
+  await submitCard(page, t, CARDS.challenge);
+  await getVisibleText(page, t('cardPresent:challenge.failedTitle')).waitFor();
+  await capture('card-challenge-error');
 });
 
 test('scan card', async ({ page, openApp, owner, capture, t }) => {
@@ -95,7 +113,12 @@ test('Tap to Pay', async ({ page, openApp, owner, capture, t }) => {
   await captureStatus('cancelled');
 
   await simulatePhone(page, { cardEntryDelayMs: 10, tokenizationDelayMs: 0 });
-  for (const cardEntryOutcome of ['read_failed', 'timed_out', 'unreachable']) {
+  for (const cardEntryOutcome of [
+    'refused',
+    'read_failed',
+    'timed_out',
+    'unreachable',
+  ]) {
     await simulatePhone(page, { cardEntryOutcome });
     await getButton(page, t('actions.retry')).click();
     await captureStatus(cardEntryOutcome);
@@ -110,6 +133,32 @@ test('Tap to Pay', async ({ page, openApp, owner, capture, t }) => {
     await switchAppAndReturn(page);
     await captureStatus(status);
   }
+});
+
+/** The method sheet offers Tap to Pay only in USD, so another currency needs a stored payment. */
+function changeStoredPaymentCurrency(page, currency) {
+  return page.addInitScript(code => {
+    for (const [key, text] of Object.entries(localStorage)) {
+      if (key.includes('wasla.payments.')) {
+        localStorage.setItem(key, text.replaceAll('"USD"', `"${code}"`));
+      }
+    }
+  }, currency);
+}
+
+test('Tap to Pay in AED', async ({ page, openApp, owner, capture, t }) => {
+  await openApp(owner, { cardEntryDelayMs: 10 });
+  await page.route('**/charges', route => route.abort());
+  await startTap(page, t);
+  await getStatusHeading(page, t, 'checking').waitFor();
+  await changeStoredPaymentCurrency(page, 'AED');
+  await page.reload();
+  await page.unrouteAll();
+  await getStatusHeading(page, t, 'refused').waitFor();
+  await capture('tap-refused-by-server');
+  await getButton(page, t('actions.retry')).click();
+  await getTapHeading(page, t, 'currency').waitFor();
+  await capture('tap-currency');
 });
 
 test('a large amount on a small screen', async ({

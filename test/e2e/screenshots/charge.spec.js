@@ -4,7 +4,12 @@ const {
   createOwner,
   setProcessorStatus,
 } = require('../support/api');
-const { getButton, getField, simulatePhone } = require('../support/app');
+const {
+  getButton,
+  getField,
+  getVisibleText,
+  simulatePhone,
+} = require('../support/app');
 const {
   chooseMethod,
   dropChargeResponses,
@@ -15,8 +20,10 @@ const {
   startCharge,
   submitCard,
   typeAmount,
+  waitForQuote,
 } = require('../support/charge');
 const { payOnPage } = require('../support/checkout');
+const { requestUnknownRecords } = require('../support/failures');
 const { expect, test } = require('../support/fixtures');
 
 const LONG_NAME = 'Al Noor International Flowers, Gifts and Event Decorations';
@@ -41,8 +48,16 @@ test('keypad and methods', async ({ page, openApp, owner, capture, t }) => {
   await capture('charge-empty');
   await typeAmount(page, t, '240');
   await capture('charge-keypad');
+  await getButton(page, t('charge:changeStore', { name: 'Jumeirah' })).click();
+  await capture('charge-stores');
+  await closeTopView(page, t);
+  await getButton(page, t('charge:changeCurrency', { code: 'AED' })).click();
+  await capture('charge-currencies');
+  await getField(page, t('currencyPicker.search')).fill('zzz');
+  await capture('charge-currencies-no-results');
+  await closeTopView(page, t);
   await openMethodSheet(page, t);
-  await page.getByText(t('charge:quote.net')).waitFor();
+  await waitForQuote(page);
   await capture('charge-methods');
   await closeTopView(page, t);
 
@@ -57,7 +72,7 @@ test('keypad and methods', async ({ page, openApp, owner, capture, t }) => {
   await selectCurrency(page, t, 'USD');
   await capture('charge-options');
   await openMethodSheet(page, t);
-  await page.getByText(t('charge:quote.net')).waitFor();
+  await waitForQuote(page);
   await capture('charge-methods-usd');
   await closeTopView(page, t);
 
@@ -69,7 +84,7 @@ test('keypad and methods', async ({ page, openApp, owner, capture, t }) => {
   await capture('charge-methods-failed');
   await page.unrouteAll();
   await page.getByText(t('charge:quote.failed')).click();
-  await page.getByText(t('charge:quote.net')).waitFor();
+  await waitForQuote(page);
   await capture('charge-methods-sar');
   await closeTopView(page, t);
   await simulatePhone(page, { isOnline: false });
@@ -140,10 +155,35 @@ test('card results', async ({ page, openApp, owner, capture, t }) => {
   await setProcessorStatus(owner, 'restricted');
   await submitCard(page, t, CARDS.visa);
   await getStatusHeading(page, t, 'refused').waitFor();
+  await getButton(page, t('actions.retry')).waitFor({ state: 'hidden' });
   await capture('charge-refused');
   await getButton(page, t('charge:result.backToKeypad')).click();
-  await page.getByText(t('setup.title')).waitFor();
+  await getVisibleText(page, t('setup.title')).waitFor();
   await capture('charge-setup');
+});
+
+test('void and unavailable', async ({ page, openApp, owner, capture, t }) => {
+  await openApp(owner);
+  await page.route('**/charges', route => route.abort());
+  await startCharge(page, t, '240', 'qr');
+  await page.getByText(t('charge:progress.preparingSlowly.title')).waitFor();
+  await capture('charge-qr-slow');
+  await page.unrouteAll();
+  await scanQrCode(page, t);
+  await simulatePhone(page, { isOnline: false });
+  await capture('charge-qr-offline');
+  await overrideCharge(page, { state: 'void' });
+  await simulatePhone(page, { isOnline: true });
+  await getStatusHeading(page, t, 'void').waitFor();
+  await capture('charge-void');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await getButton(page, t('charge:result.backToKeypad')).click();
+  await startCharge(page, t, '85', 'qr');
+  await scanQrCode(page, t);
+  await requestUnknownRecords(page, '**/charges/*');
+  await getStatusHeading(page, t, 'unavailable').waitFor();
+  await capture('charge-unavailable');
 });
 
 test('recovery', async ({ page, openApp, owner, capture, t }) => {
@@ -186,7 +226,7 @@ test('small phone', async ({ page, openApp, capture, t }) => {
   await closeTopView(page, t);
   await capture('charge-small-keypad');
   await openMethodSheet(page, t);
-  await page.getByText(t('charge:quote.net')).waitFor();
+  await waitForQuote(page);
   await capture('charge-small-methods');
   await chooseMethod(page, t, 'keyed');
   await submitCard(page, t, CARDS.visa);

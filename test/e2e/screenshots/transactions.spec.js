@@ -131,6 +131,7 @@ test('small phone and failures', async ({
   }
   const { transaction } = await createKeyedCharge(owner, {
     amountMinor: 999999999,
+    cardNumber: '5555555555554444',
     customerId: customer.id,
   });
   await owner.post(`/transactions/${transaction.id}/refunds`, {
@@ -200,6 +201,7 @@ test('detail, receipts and refunds', async ({
   await getButton(page, t('receipts:sendByEmail')).click();
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await capture('receipt-queued');
+  await page.waitForTimeout(2500);
 
   await getButton(page, t('refunds:action')).click();
   await page.getByRole('radio', { name: t('refunds:partial') }).waitFor();

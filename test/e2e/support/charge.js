@@ -24,6 +24,11 @@ async function openMethodSheet(page, t) {
   return page.getByRole('dialog', { name: t('charge:methodSheet.title') });
 }
 
+/** Waits until the open method sheet has its fees. */
+function waitForQuote(page) {
+  return page.getByRole('dialog').getByText('0.50%').waitFor();
+}
+
 /** Chooses 'qr', 'link', 'keyed' or 'scanned' in the open method sheet. */
 function chooseMethod(page, t, method) {
   const name = t(`charge:methodSheet.${method}.title`);
@@ -73,4 +78,5 @@ module.exports = {
   startCharge,
   submitCard,
   typeAmount,
+  waitForQuote,
 };
