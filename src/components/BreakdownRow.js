@@ -4,11 +4,35 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
 import { AppText, Caption } from './AppText';
+import { SkeletonBlock } from './Skeleton';
 import { StatusPill } from './StatusPill';
 
-/** A label and its value inside a Card. A null `value` shows "Pending". */
-export function BreakdownRow({ label, hint, value, isTotal = false }) {
+function RowValue({ value, isTotal, isLoading }) {
   const { t } = useTranslation();
+  if (isLoading) {
+    return <SkeletonBlock width={72} />;
+  }
+  if (value === null) {
+    return <StatusPill title={t('pending')} tone="warning" />;
+  }
+  return (
+    <AppText
+      variant={isTotal ? 'title' : 'bodyMedium'}
+      style={[styles.value, isTotal && styles.totalValue]}
+    >
+      {value}
+    </AppText>
+  );
+}
+
+/** A label and its value inside a Card. A null `value` shows "Pending". */
+export function BreakdownRow({
+  label,
+  hint,
+  value,
+  isTotal = false,
+  isLoading = false,
+}) {
   return (
     <View accessible style={[styles.row, isTotal && styles.total]}>
       <View style={styles.label}>
@@ -20,16 +44,7 @@ export function BreakdownRow({ label, hint, value, isTotal = false }) {
         </AppText>
         {hint ? <Caption>{hint}</Caption> : null}
       </View>
-      {value === null ? (
-        <StatusPill title={t('pending')} tone="warning" />
-      ) : (
-        <AppText
-          variant={isTotal ? 'title' : 'bodyMedium'}
-          style={[styles.value, isTotal && styles.totalValue]}
-        >
-          {value}
-        </AppText>
-      )}
+      <RowValue value={value} isTotal={isTotal} isLoading={isLoading} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '../constants/colors';
-import { radii, spacing } from '../constants/layout';
+import { radii, sizes, spacing } from '../constants/layout';
 import { useBottomMargin } from '../hooks/useInsets';
 import { AppText } from './AppText';
 import { RowGroup } from './Card';
@@ -70,6 +70,7 @@ function PresentedSheet({
   onDismiss,
   title,
   headerEnd,
+  footer,
   isFullHeight = false,
   children,
 }) {
@@ -77,6 +78,8 @@ function PresentedSheet({
   const [portalGuard] = useState(createPortalGuard);
   const topInset = useSafeAreaInsets().top + spacing.gutter;
   const paddingBottom = useBottomMargin() + spacing.smallGap;
+  // The library sizes a sheet by its scrolling content, so that content reserves the footer's height.
+  const footerHeight = spacing.gap + sizes.button + paddingBottom;
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -126,7 +129,10 @@ function PresentedSheet({
           aria-label={title}
           aria-modal
           onAccessibilityEscape={() => modalRef.current.dismiss()}
-          style={[styles.content, { paddingBottom }]}
+          style={[
+            styles.content,
+            { paddingBottom: footer ? footerHeight : paddingBottom },
+          ]}
         >
           <View style={styles.header}>
             <AppText role="heading" variant="title" style={styles.title}>
@@ -137,6 +143,16 @@ function PresentedSheet({
           <InsideSheetContext value>{children}</InsideSheetContext>
         </View>
       </BottomSheetScrollView>
+      {footer && (
+        <View
+          style={[
+            styles.footer,
+            { height: footerHeight, marginTop: -footerHeight },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
     </BottomSheetModal>
   );
 }
@@ -150,6 +166,7 @@ const StableSheet = memo(
 /**
  * A bottom sheet that fits its content, or with `isFullHeight` the screen. The children mount on
  * each opening, at the navigation root: they see the app's contexts but not the screen's.
+ * `footer` is one Button that stays in view while the children scroll.
  */
 export function Sheet({ isOpen, onClose, ...sheetProps }) {
   const [isMounted, setIsMounted] = useState(isOpen);
@@ -228,4 +245,9 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   title: { flex: 1 },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.gap,
+    backgroundColor: colors.page,
+  },
 });

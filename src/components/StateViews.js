@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
+import { useIsCompact } from '../hooks/useIsCompact';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
@@ -22,10 +23,11 @@ export function MessageState({
   onAction,
   children,
 }) {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, isCompact && styles.compactState]}>
       <View style={styles.halo}>
-        <IconTile name={icon} tone={tone} size={68} isRound />
+        <IconTile name={icon} tone={tone} size={isCompact ? 52 : 68} isRound />
       </View>
       <AppText role="heading" variant="title" isCentered>
         {title}
@@ -161,6 +163,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.smallGap,
   },
+  compactState: { paddingVertical: spacing.smallGap },
   halo: {
     marginBottom: spacing.smallGap,
     padding: 10,

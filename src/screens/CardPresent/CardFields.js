@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 import { FormField, inputKinds } from '../../components/TextField';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
@@ -15,6 +16,8 @@ import {
   parseExpiry,
 } from '../../utils/cards';
 import { extractDigits } from '../../utils/digits';
+
+const NUMBER_PLACEHOLDER = '0000 0000 0000 0000';
 
 // The card is the customer's: the merchant's phone must neither suggest nor remember one.
 const CARD_INPUT_PROPS = {
@@ -74,11 +77,14 @@ export function CardFields({ form }) {
     <>
       <FormField
         {...buildFieldProps('number')}
+        placeholder={NUMBER_PLACEHOLDER}
         trailing={
-          brand && (
+          brand ? (
             <AppText variant="label" color={colors.goldOnLight}>
               {t(`cardBrands.${brand}`)}
             </AppText>
+          ) : (
+            <Icon name="credit-card-outline" color={colors.goldOnLight} />
           )
         }
         onChangeText={changeNumber}

@@ -9,6 +9,7 @@ import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
 import { useContentInset } from '../../hooks/useInsets';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { AmountPanel } from './entry/AmountPanel';
 import { BusinessBar } from './entry/BusinessBar';
 import { ChargeButton } from './entry/ChargeButton';
@@ -21,7 +22,6 @@ import { getMethodRoute } from './methods/methodRoutes';
 import { MethodSheet } from './methods/MethodSheet';
 import { isCommitted } from './tracking/paymentStatus';
 import { usePaymentTracker } from './tracking/usePayments';
-import { useIsCompact } from './useIsCompact';
 
 /** Empties `form` once its sale is committed. After a decline, the amount stays for another try. */
 function useResetAfterSale(form) {
@@ -71,7 +71,7 @@ export function ChargeScreen({ navigation, route }) {
         <SetupBanner />
         {!store && <Banner icon="store-off-outline" message={t('noStore')} />}
         <UnattendedPayments />
-        <Keypad form={form} />
+        <Keypad form={form} isCompact={isCompact} />
       </ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>
         <OfflineNotice isCompact message={t('offlineReason')} />
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     gap: spacing.smallGap,
   },
-  compactBody: { paddingVertical: spacing.smallGap },
+  compactBody: { paddingVertical: 6, gap: 6 },
   footer: { paddingHorizontal: spacing.gutter, gap: 4 },
 });

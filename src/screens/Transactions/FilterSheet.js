@@ -90,6 +90,7 @@ export function FilterSheet({ filters, range, onChange, isOpen, onClose }) {
           onPress={() => onChange(NO_FILTERS)}
         />
       }
+      footer={<Button title={t('filters.showResults')} onPress={onClose} />}
       isOpen={isOpen}
       onClose={onClose}
     >
@@ -111,7 +112,6 @@ export function FilterSheet({ filters, range, onChange, isOpen, onClose }) {
         <MemberSection {...getFieldProps('member')} />
       )}
       <RecordSection records={stores} {...getFieldProps('store')} />
-      <Button title={t('filters.showResults')} onPress={onClose} />
     </Sheet>
   );
 }

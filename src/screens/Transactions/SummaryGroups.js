@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   },
   figure: {
     minWidth: '33%',
-    paddingEnd: spacing.smallGap,
+    paddingEnd: spacing.gutter,
     alignItems: 'flex-start',
   },
 });

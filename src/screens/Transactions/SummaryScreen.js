@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAccount } from '../../api/account';
 import { useSummary } from '../../api/reports';
 import { AppText, Caption, SectionLabel } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -23,6 +24,7 @@ import { useCsvExport } from './useCsvExport';
 
 function SummaryContent({ summary }) {
   const { t } = useTranslation('transactions');
+  const { member } = useAccount();
   const money = useMoney();
   const { currency, paymentCount, pendingCount } = summary;
   const format = amountMinor => money.formatAmount(amountMinor, currency);
@@ -92,7 +94,9 @@ function SummaryContent({ summary }) {
         )}
       </Card>
       <SummaryGroups kind="stores" summary={summary} />
-      <SummaryGroups kind="members" summary={summary} />
+      {member.role !== 'staff' && (
+        <SummaryGroups kind="members" summary={summary} />
+      )}
     </>
   );
 }

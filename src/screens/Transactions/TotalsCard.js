@@ -87,9 +87,12 @@ export function TotalsCard({ query, params, range, onPressRange }) {
 
   return (
     <View style={styles.card}>
-      <View style={styles.top}>
-        <View style={styles.net}>
+      <View>
+        <View style={styles.top}>
           <DarkCaption>{t('breakdown.net')}</DarkCaption>
+          <RangeChip range={range} onPress={onPressRange} />
+        </View>
+        <View style={styles.net}>
           {totals && (
             <HeroAmount
               variant="summaryAmount"
@@ -101,7 +104,6 @@ export function TotalsCard({ query, params, range, onPressRange }) {
             <SkeletonBlock isOnDark width={160} height={38} />
           )}
         </View>
-        <RangeChip range={range} onPress={onPressRange} />
       </View>
       {!totals && <TotalsFallback query={query} />}
       {totals?.days.length > 0 && (
@@ -137,14 +139,13 @@ const styles = StyleSheet.create({
     borderColor: colors.goldBorderOnDark,
   },
   top: {
+    marginTop: -6,
     flexDirection: 'row',
-    // A large amount moves the chip to a line of its own, above it.
-    flexWrap: 'wrap-reverse',
-    alignItems: 'flex-end',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.smallGap,
   },
-  net: { alignItems: 'flex-start' },
+  net: { marginTop: -6, alignItems: 'flex-start' },
   figures: {
     paddingTop: 10,
     borderTopWidth: 1,

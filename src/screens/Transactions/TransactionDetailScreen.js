@@ -54,11 +54,12 @@ function HeaderSummary({ transaction }) {
 }
 
 function TransactionContent({ transaction }) {
+  const { t } = useTranslation('transactions');
   const { can } = useAccount();
   const isCaptured = Boolean(transaction.capturedAt);
   return (
     <>
-      {isCaptured && <OfflineNotice />}
+      {isCaptured && <OfflineNotice message={t('detail.offline')} />}
       <OutcomeBanner transaction={transaction} />
       {can('refunds') && <UnconfirmedRefundBanner transaction={transaction} />}
       <PayerCard transaction={transaction} />

@@ -49,11 +49,12 @@ export function PayerCard({ transaction }) {
         icon={payer ? undefined : METHOD_ICONS[method]}
         leading={payer && <Avatar name={payer} />}
         title={payer ?? t('detail.unknownPayer')}
+        titleLineCount={2}
         subtitle={joinDetails(
           describeCard(transaction),
           t(wallet ? [`wallets.${wallet}`, methodKey] : methodKey),
         )}
-        subtitleLineCount={2}
+        subtitleLineCount={0}
         hasChevron={Boolean(customerId)}
         onPress={customerId ? openCustomer : undefined}
       />

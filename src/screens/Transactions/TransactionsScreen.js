@@ -10,7 +10,8 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TransactionRow } from '../../components/TransactionRow';
-import { spacing } from '../../constants/layout';
+import { colors } from '../../constants/colors';
+import { radii, spacing } from '../../constants/layout';
 import { useDates } from '../../hooks/useDates';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
@@ -171,5 +172,13 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.gutter,
     marginTop: -spacing.smallGap,
   },
-  pinned: { position: 'absolute', top: 0, start: 0, end: 0 },
+  pinned: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
+    borderBottomLeftRadius: radii.tabHeader,
+    borderBottomRightRadius: radii.tabHeader,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
 });

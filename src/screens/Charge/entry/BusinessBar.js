@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,7 @@ import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 
 function TodayTotal({ storeId }) {
   const { t } = useTranslation('charge');
+  const navigation = useNavigation();
   const { formatMoney } = useMoney();
   const { data, isError, isPaused, refetch } = useTodayTotal(storeId);
   useRefetchOnFocus(refetch);
@@ -33,7 +35,11 @@ function TodayTotal({ storeId }) {
     );
   }
   return (
-    <View accessible style={styles.today}>
+    <Touchable
+      accessibilityHint={t('todayHint')}
+      onPress={() => navigation.navigate('TransactionSummary')}
+      style={styles.today}
+    >
       <Caption color={colors.textOnDark}>{t('dates.today')}</Caption>
       {data ? (
         <AppText variant="bodyStrong" color={colors.goldOnDark}>
@@ -42,7 +48,7 @@ function TodayTotal({ storeId }) {
       ) : (
         <SkeletonBlock width={84} height={16} isOnDark />
       )}
-    </View>
+    </Touchable>
   );
 }
 

@@ -37,7 +37,7 @@ function DigitKey({ digit, onKey }) {
   );
 }
 
-export function Keypad({ form }) {
+export function Keypad({ form, isCompact }) {
   const { t } = useTranslation('charge');
   const { exponent, maxAmountMinor } = useFormCurrency(form);
 
@@ -52,7 +52,7 @@ export function Keypad({ form }) {
   }
 
   return (
-    <View style={styles.keypad}>
+    <View style={[styles.keypad, isCompact && styles.compactKeypad]}>
       {DIGIT_ROWS.map(digits => (
         <View key={digits[0]} style={styles.row}>
           {digits.map(digit => (
@@ -86,6 +86,7 @@ export function Keypad({ form }) {
 
 const styles = StyleSheet.create({
   keypad: { flexGrow: 1, gap: spacing.smallGap },
+  compactKeypad: { gap: 6 },
   row: {
     flexGrow: 1,
     flexBasis: sizes.touchTarget,

@@ -10,10 +10,10 @@ import { Touchable } from '../../../components/Touchable';
 import { colors } from '../../../constants/colors';
 import { radii, spacing } from '../../../constants/layout';
 import { METHOD_ICONS } from '../../../constants/payments';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMoney } from '../../../hooks/useMoney';
 import { useTapToPayAvailability } from '../../CardPresent/useTapToPayAvailability';
-import { useIsCompact } from '../useIsCompact';
 import { QuoteCard } from './QuoteCard';
 
 const METHOD_ROWS = [

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useQuote } from '../../../api/quotes';
 import { Banner } from '../../../components/Banner';
 import { BreakdownRow } from '../../../components/BreakdownRow';
 import { Card } from '../../../components/Card';
-import { SkeletonBlock } from '../../../components/Skeleton';
 import { useMoney } from '../../../hooks/useMoney';
 import { isolateLeftToRight } from '../../../utils/bidi';
 import {
@@ -13,6 +11,7 @@ import {
   formatPercentage,
   parseAmount,
 } from '../../../utils/money';
+import { QuoteSkeleton } from './QuoteSkeleton';
 
 const FEE_RATE_DECIMAL_COUNT = 2;
 
@@ -67,20 +66,6 @@ function QuoteRows({ quote }) {
   );
 }
 
-function QuoteSkeleton() {
-  const { t } = useTranslation();
-  return (
-    <Card accessible role="progressbar" aria-label={t('loading')}>
-      {['55%', '35%', '40%'].map(labelWidth => (
-        <View key={labelWidth} style={styles.skeletonRow}>
-          <SkeletonBlock width={labelWidth} />
-          <SkeletonBlock width={72} />
-        </View>
-      ))}
-    </Card>
-  );
-}
-
 /** The server's fees for `draft`. Failing to load them does not block the payment. */
 export function QuoteCard({ draft }) {
   const { t } = useTranslation('charge');
@@ -92,7 +77,7 @@ export function QuoteCard({ draft }) {
     return <QuoteRows quote={query.data} />;
   }
   if (query.isFetching) {
-    return <QuoteSkeleton />;
+    return <QuoteSkeleton currency={currency} />;
   }
   return query.isError ? (
     <Banner
@@ -105,13 +90,3 @@ export function QuoteCard({ draft }) {
     />
   ) : null;
 }
-
-const styles = StyleSheet.create({
-  // Three rows match the loaded card in the settlement currency, so the methods stay in place.
-  skeletonRow: {
-    height: 31,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-});

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAccount } from '../../../api/account';
 import { AppText, Caption } from '../../../components/AppText';
-import { Banner } from '../../../components/Banner';
+import { Banner, SetupBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -54,10 +56,13 @@ function RetryButtons({ method, isDeclined, onSwitchMethod, onChooseMethod }) {
 /** A payment that ended without money, or whose outcome this member can no longer see. */
 export function FailedView({ payment, status, onFinish, ...retryProps }) {
   const { t } = useTranslation('charge');
+  const navigation = useNavigation();
+  const { canTakePayments } = useAccount();
   const { draft, method } = payment;
   const { title, advice, code, card } = useExplanation(payment, status);
   const isUnknown = status === 'unavailable';
-  const canRetry = status === 'failed' || status === 'refused';
+  const canRetry =
+    canTakePayments && (status === 'failed' || status === 'refused');
 
   return (
     <ResultLayout
@@ -82,8 +87,17 @@ export function FailedView({ payment, status, onFinish, ...retryProps }) {
               {...retryProps}
             />
           )}
+          {isUnknown && (
+            <Button
+              icon="swap-vertical"
+              title={t('result.openTransactions')}
+              onPress={() =>
+                navigation.popTo('Home', { screen: 'Transactions' })
+              }
+            />
+          )}
           <Button
-            variant={canRetry ? 'text' : 'primary'}
+            variant={canRetry || isUnknown ? 'text' : 'primary'}
             title={t('result.backToKeypad')}
             onPress={onFinish}
           />
@@ -97,6 +111,7 @@ export function FailedView({ payment, status, onFinish, ...retryProps }) {
         <AppText isCentered>{advice}</AppText>
         {code ? <Caption isCentered>{code}</Caption> : null}
       </Card>
+      <SetupBanner />
       {payment.isCardUnused && (
         <Banner
           tone="info"

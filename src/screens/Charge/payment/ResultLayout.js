@@ -8,8 +8,8 @@ import { Screen } from '../../../components/Screen';
 import { colors, gradients } from '../../../constants/colors';
 import { spacing } from '../../../constants/layout';
 import { useBottomMargin } from '../../../hooks/useInsets';
+import { useIsCompact } from '../../../hooks/useIsCompact';
 import { playHaptic } from '../../../utils/haptics';
-import { useIsCompact } from '../useIsCompact';
 import { Medallion } from './Medallion';
 
 /** The outcome on a banner in `tone`, 'success', 'error' or 'dark', above details and actions. */

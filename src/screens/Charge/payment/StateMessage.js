@@ -11,7 +11,7 @@ export function StateMessage({ icon, title, message }) {
   return (
     <DarkMessage title={title} message={message}>
       <View style={styles.symbol}>
-        <Medallion size={84} color={colors.gold}>
+        <Medallion size={84} isGold>
           {icon ? (
             <Icon name={icon} size={38} />
           ) : (
