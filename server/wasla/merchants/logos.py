@@ -33,11 +33,13 @@ def copy_upright_pixels(image: Image.Image) -> Image.Image:
 
 
 def decode_image(content: bytes) -> Image.Image:
-    """Return the upright RGBA image in `content`."""
+    """Return the upright RGBA image in `content`, possibly reduced."""
     try:
         image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise build_pixel_limit_error()
+        # JPEG decodes at a fraction of its size that still covers this; other formats ignore it.
+        image.draft(None, MAX_STORED_SIZE)
         return copy_upright_pixels(image)
     except Image.DecompressionBombError as error:
         raise build_pixel_limit_error() from error
