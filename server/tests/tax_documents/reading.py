@@ -3,8 +3,12 @@ import io
 from pypdf import PdfReader
 
 
+def read_pdf_pages(response):
+    return [page.extract_text() for page in PdfReader(io.BytesIO(response.data)).pages]
+
+
 def read_pdf_text(response):
-    return "\n".join(page.extract_text() for page in PdfReader(io.BytesIO(response.data)).pages)
+    return "\n".join(read_pdf_pages(response))
 
 
 def list_documents(client, transaction):

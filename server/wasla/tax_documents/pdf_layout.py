@@ -4,7 +4,7 @@ import io
 from collections.abc import Callable, Sequence
 from typing import TypeVar
 
-from fpdf import FPDF, Align, FontFace, XPos, YPos
+from fpdf import FPDF, Align, XPos, YPos
 
 from wasla.features import PACKAGE_DIRECTORY
 from wasla.formatting import SummaryRow, format_amount
@@ -29,6 +29,14 @@ LINE_HEIGHT = 5.4
 COLUMN_GAP = 8
 LOGO_SIZE = 18
 QR_SIZE = 38
+DESCRIPTION_WIDTH = 84
+# Quantity, unit price and line total.
+FIGURE_WIDTHS = (22, 36, 36)
+ROW_PADDING = 1.3
+# A name of 200 wide letters takes 8 lines.
+MAX_ROW_HEIGHT = 10 * LINE_HEIGHT
+BUTTON_WIDTH = 70
+BUTTON_HEIGHT = 11
 
 ValueT = TypeVar("ValueT")
 
@@ -91,8 +99,7 @@ class DocumentPdf(FPDF):
         name_offset = LOGO_SIZE + 3 if merchant.logo_storage_key else 0
         name, name_width = self.document.content.seller.name, half_width - name_offset
         self.set_text_style(14, text_color, is_bold=True)
-        name_lines = self.multi_cell(name_width, 7, name, dry_run=True, output="LINES")
-        name_height = 7 * len(name_lines)  # type: ignore[arg-type]
+        name_height = 7 * self.count_lines(name, name_width)
         banner_height = max(name_height, LOGO_SIZE) + 24
         self.set_fill_color(merchant.brand_color)
         self.rect(0, 0, self.w, banner_height, style="F")
@@ -154,35 +161,59 @@ class DocumentPdf(FPDF):
             ]
         )
 
-    def order_cells(self, cells: Sequence[ValueT]) -> list[ValueT]:
-        return list(reversed(cells) if self.is_rtl else cells)
+    def write_figure_cells(self, texts: Sequence[str]) -> None:
+        """Write one line of the columns that follow the description, and keep the position."""
+        offset = DESCRIPTION_WIDTH
+        for text, width in zip(texts, FIGURE_WIDTHS, strict=True):
+            self.set_x(self.get_left_edge(offset, width))
+            self.cell(width, LINE_HEIGHT, text, align=self.end_align)
+            offset += width
+
+    def draw_line_headings(self) -> None:
+        self.set_fill_color(PANEL_COLOR)
+        self.rect(MARGIN, self.y, self.epw, 2 * (LINE_HEIGHT + ROW_PADDING), style="F")
+        self.set_text_style(8, SECONDARY_COLOR)
+        self.ln(ROW_PADDING)
+        for description, *figure_headings in translate_twice(
+            lambda: [_("Description"), _("Quantity"), _("Unit price"), _("Line total")]
+        ):
+            self.write_figure_cells(figure_headings)
+            self.write_block(description, 0, DESCRIPTION_WIDTH)
+        self.ln(ROW_PADDING)
+        self.set_text_style(10)
+
+    def count_lines(self, text: str, width: float) -> int:
+        lines = self.multi_cell(width, LINE_HEIGHT, text, dry_run=True, output="LINES")
+        return len(lines)  # type: ignore[arg-type]
+
+    def draw_line(self, name: str, figures: Sequence[str]) -> None:
+        # Measuring costs as much as writing, so only rows near the bottom are measured.
+        if self.will_page_break(MAX_ROW_HEIGHT) and self.will_page_break(
+            self.count_lines(name, DESCRIPTION_WIDTH) * LINE_HEIGHT + 2 * ROW_PADDING
+        ):
+            self.add_page()
+            self.draw_line_headings()
+        self.ln(ROW_PADDING)
+        self.write_figure_cells(figures)
+        self.write_block(name, 0, DESCRIPTION_WIDTH)
+        self.ln(ROW_PADDING)
+        self.line(MARGIN, self.y, self.w - MARGIN, self.y)
 
     def draw_lines(self) -> None:
+        """`FPDF.table` shapes and wraps every cell twice, which makes a long PDF much slower."""
         currency = self.document.content.amounts.currency
         is_refund = self.document.kind is DocumentKind.CREDIT_NOTE
         default_name = " · ".join(
             translate_twice(lambda: _("Amount refunded") if is_refund else _("Goods or services"))
         )
-        headings = translate_twice(
-            lambda: [_("Description"), _("Quantity"), _("Unit price"), _("Line total")]
-        )
-        self.set_text_style(10)
         self.set_draw_color(RULE_COLOR)
-        self.set_fill_color("#FFFFFF")
-        with self.table(
-            col_widths=self.order_cells([84, 22, 36, 36]),
-            text_align=self.order_cells([self.start_align] + [self.end_align] * 3),
-            headings_style=FontFace(size_pt=8, color=SECONDARY_COLOR, fill_color=PANEL_COLOR),
-            borders_layout="HORIZONTAL_LINES",
-            line_height=LINE_HEIGHT,
-            padding=(1.3, 1),
-        ) as table:
-            table.row(self.order_cells(["\n".join(pair) for pair in zip(*headings, strict=True)]))
-            for line in self.document.content.lines:
-                unit_price = format_amount(line.unit_minor, currency)
-                total = format_amount(line.qty * line.unit_minor, currency)
-                cells = [line.name or default_name, f"{line.qty:,}", unit_price, total]
-                table.row(self.order_cells(cells))
+        if self.will_page_break(MAX_ROW_HEIGHT):
+            self.add_page()
+        self.draw_line_headings()
+        for line in self.document.content.lines:
+            unit_price = format_amount(line.unit_minor, currency)
+            total = format_amount(line.qty * line.unit_minor, currency)
+            self.draw_line(line.name or default_name, [f"{line.qty:,}", unit_price, total])
         self.ln(5)
 
     def draw_total_row(self, row: SummaryRow, other_label: str) -> None:
@@ -206,17 +237,38 @@ class DocumentPdf(FPDF):
                 + presentation.list_local_tax_rows(self.document)
             )
         )
-        height = max(8 * len(rows), QR_SIZE)
+        qr_code = build_zatca_qr(self.document.content)
+        height = max(8 * len(rows), QR_SIZE if qr_code else 0)
         if self.will_page_break(height):
             self.add_page()
         top = self.y
-        if qr_code := build_zatca_qr(self.document.content):
+        if qr_code:
             image = io.BytesIO()
             qr_code.save(image, kind="png", scale=8, border=2)
             self.image(image, self.get_left_edge(0, QR_SIZE), top, QR_SIZE, QR_SIZE)
         for row, other_row in zip(rows, other_rows, strict=True):
             self.draw_total_row(row, other_row.label)
         self.set_y(top + height + 6)
+
+    def draw_payment_button(self) -> None:
+        """An invoice is often forwarded as its PDF alone, so that links to the payment page."""
+        payable = self.document.payable
+        if self.document.kind is not DocumentKind.INVOICE or not payable.accepts_payment:
+            return
+        if self.will_page_break(BUTTON_HEIGHT + 2 * LINE_HEIGHT):
+            self.add_page()
+        left, top = self.get_left_edge(self.epw - BUTTON_WIDTH, BUTTON_WIDTH), self.y
+        self.set_fill_color(payable.merchant.brand_color)
+        self.rect(left, top, BUTTON_WIDTH, BUTTON_HEIGHT, "F", round_corners=True, corner_radius=3)
+        self.link(left, top, BUTTON_WIDTH, BUTTON_HEIGHT, payable.url)
+        self.set_text_style(10, choose_text_color(payable.merchant.brand_color), is_bold=True)
+        self.set_x(left)
+        label = " · ".join(translate_twice(lambda: _("Pay online")))
+        self.cell(BUTTON_WIDTH, BUTTON_HEIGHT, label, align="C")
+        self.set_y(top + BUTTON_HEIGHT + 1)
+        self.set_text_style(8, SECONDARY_COLOR)
+        self.write_block(payable.url, 0, self.epw, is_end_aligned=True)
+        self.ln(4)
 
 
 def draw_document(document: TaxDocument) -> bytes:
@@ -228,6 +280,7 @@ def draw_document(document: TaxDocument) -> bytes:
     pdf.draw_parties()
     pdf.draw_lines()
     pdf.draw_totals()
+    pdf.draw_payment_button()
     pdf.set_text_style(10, SECONDARY_COLOR)
     pdf.write_block(document.content.note, 0, pdf.epw)
     return bytes(pdf.output())
