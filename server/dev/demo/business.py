@@ -47,6 +47,12 @@ class DemoBusiness:
     companies: dict[str, Json]
 
 
+def connect_processor(owner: MemberClient, sandbox: Flask, country: str) -> None:
+    path = urlsplit(owner.post("/merchant/processor/connect")["url"]).path
+    sandbox.test_client().post(path, data={"iban": TEST_IBANS[country], "outcome": "enabled"})
+    owner.post("/merchant/processor/sync")
+
+
 def create_merchant(owner: MemberClient, sandbox: Flask) -> None:
     owner.post(
         "/merchant",
@@ -62,9 +68,7 @@ def create_merchant(owner: MemberClient, sandbox: Flask) -> None:
     profile = {"address": "Shop 12, Jumeirah Beach Road\nDubai", "brandColor": "#1F5C4A"}
     owner.send_request("PATCH", "/merchant", json=profile)
     owner.send_request("PUT", "/merchant/logo", data={"file": LOGO_PATH.open("rb")})
-    connect_path = urlsplit(owner.post("/merchant/processor/connect")["url"]).path
-    sandbox.test_client().post(connect_path, data={"iban": TEST_IBANS["AE"], "outcome": "enabled"})
-    owner.post("/merchant/processor/sync")
+    connect_processor(owner, sandbox, "AE")
 
 
 def join_team(owner: MemberClient, role: str, name: str, access: Json) -> MemberClient:

@@ -7,7 +7,7 @@ from tests.support.factories import (
     create_store,
     pay_payable,
 )
-from tests.support.servers import get_html_body
+from tests.support.servers import get_html_body, get_text_body
 from tests.support.tasks import run_task
 from wasla.database import db
 from wasla.mail.tasks import deliver_due_emails
@@ -98,3 +98,12 @@ def test_owner_hears_in_place_of_a_creator_who_moved_to_another_store(inbox, own
     pay_payable(sandbox, link)
 
     assert (len(list_subjects(inbox, staff)), len(list_subjects(inbox, owner))) == (0, 1)
+
+
+def test_arabic_email_labels_the_payer_as_the_customer(inbox, owner, sandbox):
+    owner.language = "ar"
+    pay_payable(sandbox, create_link(owner), payer_name="Layla")
+
+    run_task(deliver_due_emails)
+
+    assert "العميل: Layla" in get_text_body(inbox.list_messages(owner.email)[0])

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from wasla.database import db
 from wasla.formatting import SummaryRow, format_date, format_money, isolate_text
 from wasla.i18n import _, ngettext
@@ -5,7 +7,13 @@ from wasla.invoices.dates import get_local_today
 from wasla.invoices.models import Invoice, Reminder
 from wasla.invoices.queries import INVOICE_EMAIL, REMINDER_EMAIL
 from wasla.invoices.reminders import is_deliverable
-from wasla.mail.content import EmailAttachment, EmailButton, EmailContent
+from wasla.mail.content import (
+    EmailAttachment,
+    EmailButton,
+    EmailContent,
+    EmailSection,
+    list_note_sections,
+)
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import register_composer
 from wasla.payables.models import PayableState
@@ -18,7 +26,7 @@ from wasla.tax_documents.presentation import (
 )
 from wasla.tax_documents.queries import find_document
 
-# Keeps the button near the top of the email. The PDF has every item, the seller and the buyer.
+# Keeps the email short. The PDF has every item, the seller and the buyer.
 MAX_ITEM_ROW_COUNT = 5
 
 
@@ -42,6 +50,19 @@ def list_item_rows(invoice: Invoice) -> list[SummaryRow]:
         total_minor = sum(item.total_minor for item in other_items)
         rows.append(SummaryRow(label, format_money(total_minor, invoice.currency)))
     return rows
+
+
+def list_invoice_sections(invoice: Invoice, document: TaxDocument) -> list[EmailSection]:
+    first_total_row, *other_total_rows = list_total_rows(document)
+    total_rows = [replace(first_total_row, style="divided"), *other_total_rows]
+    sections = [
+        EmailSection(rows=list_reference_rows(document)),
+        EmailSection(rows=list_item_rows(invoice) + total_rows),
+        *list_note_sections(invoice.note),
+    ]
+    if file_names := "\n".join(attachment.file_name for attachment in invoice.attachments):
+        sections.append(EmailSection(title=_("Files on the invoice page:"), text=file_names))
+    return sections
 
 
 def build_button(invoice: Invoice) -> EmailButton:
@@ -83,7 +104,6 @@ def compose_invoice_email(email: OutboxEmail) -> EmailContent | None:
             seller=isolate_text(seller_name),
             date=format_date(invoice.due_date),
         )
-    file_names = [attachment.file_name for attachment in invoice.attachments]
     return EmailContent(
         merchant=invoice.merchant,
         subject=_("Invoice %(number)s from %(seller)s", number=invoice.number, seller=seller_name),
@@ -92,11 +112,9 @@ def compose_invoice_email(email: OutboxEmail) -> EmailContent | None:
         paragraphs=[
             _("Hello %(name)s,", name=isolate_text(invoice.recipient_name)),
             introduction,
-            *([invoice.note] if invoice.note else []),
         ],
-        rows=list_reference_rows(document) + list_item_rows(invoice) + list_total_rows(document),
         button=build_button(invoice),
-        footnote="\n".join([_("Files on the invoice page:"), *file_names]) if file_names else "",
+        sections=list_invoice_sections(invoice, document),
         attachments=[build_pdf_attachment(document)],
     )
 
@@ -110,6 +128,7 @@ def compose_reminder_email(email: OutboxEmail) -> EmailContent | None:
     document = get_document(invoice)
     heading = describe_due_date(invoice)
     amount = format_money(invoice.amount_minor, invoice.currency)
+    rows = [*list_reference_rows(document), SummaryRow(_("Amount to pay"), amount, "total")]
     return EmailContent(
         merchant=invoice.merchant,
         subject=_("Reminder: %(heading)s", heading=heading),
@@ -122,7 +141,7 @@ def compose_reminder_email(email: OutboxEmail) -> EmailContent | None:
                 seller=isolate_text(document.content.seller.name),
             ),
         ],
-        rows=[*list_reference_rows(document), SummaryRow(_("Amount to pay"), amount, "total")],
         button=build_button(invoice),
+        sections=[EmailSection(rows=rows)],
         footnote=_("If you have already paid, please ignore this reminder."),
     )

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 
 from wasla.formatting import SummaryRow
+from wasla.i18n import _
 from wasla.merchants.models import Merchant
 
 
@@ -10,6 +11,15 @@ from wasla.merchants.models import Merchant
 class EmailButton:
     label: str
     url: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class EmailSection:
+    """A panel of rows or of text. `title` and `text` can have several lines."""
+
+    title: str = ""
+    rows: list[SummaryRow] = field(default_factory=list)
+    text: str = ""
 
 
 @dataclass(frozen=True)
@@ -29,7 +39,11 @@ class EmailContent:
     # An amount or a code, in large type.
     highlight: str = ""
     paragraphs: list[str] = field(default_factory=list)
-    rows: list[SummaryRow] = field(default_factory=list)
     button: EmailButton | None = None
+    sections: list[EmailSection] = field(default_factory=list)
     footnote: str = ""
     attachments: list[EmailAttachment] = field(default_factory=list)
+
+
+def list_note_sections(note: str) -> list[EmailSection]:
+    return [EmailSection(title=_("Note from the business"), text=note)] if note else []

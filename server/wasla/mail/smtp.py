@@ -56,9 +56,11 @@ def encode_subject(subject: str) -> str:
 def build_message(to_email: str, content: EmailContent) -> Message:
     sender_name = content.merchant.name if content.merchant else _("Wasla")
     brand_color = content.merchant.brand_color if content.merchant else DEFAULT_BRAND_COLOR
+    wasla_logo_url = f"{current_app.config['PUBLIC_URL']}/static/icon.png"
     context = {
         "content": content,
         "sender_name": sender_name,
+        "logo_url": content.merchant.logo_url if content.merchant else wasla_logo_url,
         "brand_color": brand_color,
         "brand_text_color": choose_text_color(brand_color),
     }

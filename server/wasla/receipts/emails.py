@@ -4,8 +4,8 @@ from wasla.checkout.summary import build_summary_rows
 from wasla.checkout.wording import describe_payable
 from wasla.database import db
 from wasla.formatting import SummaryRow, format_money, isolate_text
-from wasla.i18n import _
-from wasla.mail.content import EmailButton, EmailContent
+from wasla.i18n import _, get_language
+from wasla.mail.content import EmailButton, EmailContent, EmailSection, list_note_sections
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import register_composer
 from wasla.merchants.models import Merchant
@@ -13,7 +13,7 @@ from wasla.payments.models import Transaction
 from wasla.receipts.content import build_payment_rows, build_receipt_heading, build_refund_rows
 from wasla.receipts.service import RECEIPT_EMAIL
 from wasla.receipts.urls import build_receipt_url
-from wasla.tax_documents.presentation import build_email_rows
+from wasla.tax_documents.presentation import build_email_section
 from wasla.tax_documents.queries import find_payment_document
 
 PAID_EMAIL = "payable_paid"
@@ -25,21 +25,25 @@ DUPLICATE_PAYMENT_EMAIL = "duplicate_payment"
 def compose_receipt(email: OutboxEmail) -> EmailContent:
     transaction = db.session.get_one(Transaction, email.resource_id)
     merchant, payable = transaction.merchant, transaction.source
-    rows = [
-        *build_summary_rows(payable, transaction),
-        *build_refund_rows(transaction),
-        *build_payment_rows(transaction),
+    sections = [
+        EmailSection(
+            rows=build_summary_rows(payable, transaction) + build_refund_rows(transaction)
+        ),
+        EmailSection(rows=build_payment_rows(transaction)),
+        *list_note_sections(payable.note),
     ]
-    document = find_payment_document(transaction)
+    if document := find_payment_document(transaction):
+        sections.append(build_email_section(document))
+    receipt_url = f"{build_receipt_url(transaction)}?lang={get_language()}"
     thanks = _("Thank you for your payment to %(merchant)s.", merchant=isolate_text(merchant.name))
     return EmailContent(
         merchant=merchant,
         subject=_("Your receipt from %(merchant)s", merchant=merchant.name),
         heading=build_receipt_heading(transaction),
         highlight=format_money(transaction.amount_minor, transaction.currency),
-        paragraphs=[thanks, payable.note] if payable.note else [thanks],
-        rows=rows + (build_email_rows(document) if document else []),
-        button=EmailButton(_("View receipt"), build_receipt_url(transaction)),
+        paragraphs=[thanks],
+        button=EmailButton(_("View receipt"), receipt_url),
+        sections=sections,
     )
 
 
@@ -49,7 +53,7 @@ def build_merchant_email(email: OutboxEmail, heading: str, message: str) -> Emai
     title = describe_payable(transaction.source)
     rows = [SummaryRow(_("Payment for"), title)]
     if payer := transaction.payer_name or transaction.payer_email:
-        rows.append(SummaryRow(_("Paid by"), payer))
+        rows.append(SummaryRow(_("Customer"), payer))
     if transaction.tip_minor:
         rows.append(SummaryRow(_("Tip"), format_money(transaction.tip_minor, transaction.currency)))
     return EmailContent(
@@ -57,7 +61,7 @@ def build_merchant_email(email: OutboxEmail, heading: str, message: str) -> Emai
         heading=heading,
         highlight=amount,
         paragraphs=[message],
-        rows=rows + build_payment_rows(transaction),
+        sections=[EmailSection(rows=rows + build_payment_rows(transaction))],
         footnote=_("Fees and full details are under Transactions in the Wasla app."),
     )
 
@@ -65,7 +69,7 @@ def build_merchant_email(email: OutboxEmail, heading: str, message: str) -> Emai
 @register_composer(PAID_EMAIL)
 def compose_paid_email(email: OutboxEmail) -> EmailContent:
     merchant = db.session.get_one(Merchant, email.merchant_id)
-    message = _("A customer has paid %(merchant)s.", merchant=merchant.name)
+    message = _("A customer has paid %(merchant)s.", merchant=isolate_text(merchant.name))
     return build_merchant_email(email, _("You've been paid"), message)
 
 

@@ -2,6 +2,7 @@
 
 from wasla.formatting import SummaryRow, format_date, format_money, format_percentage
 from wasla.i18n import LANGUAGES, _, get_language, use_language
+from wasla.mail.content import EmailSection
 from wasla.tax_documents.content import Party
 from wasla.tax_documents.models import DocumentKind, TaxDocument
 
@@ -81,13 +82,12 @@ def list_total_rows(document: TaxDocument) -> list[SummaryRow]:
     return [*rows, SummaryRow(_("Grand total"), total, "total")]
 
 
-def build_email_rows(document: TaxDocument) -> list[SummaryRow]:
-    """Return the rows that identify `document`; the caller adds the lines and totals."""
+def build_email_section(document: TaxDocument) -> EmailSection:
+    """Return the section that identifies `document`; the caller adds the lines and totals."""
     content = document.content
-    rows = [SummaryRow("\n".join(list_titles(document)), document.number)]
-    rows += list_reference_rows(document)[1:]
+    rows = list_reference_rows(document) + list_local_tax_rows(document)
     if document.is_tax_document:
         rows.append(SummaryRow(_("Seller"), "\n".join(list_party_lines(content.seller))))
         if content.buyer:
             rows.append(SummaryRow(_("Buyer"), "\n".join(list_party_lines(content.buyer))))
-    return rows + list_local_tax_rows(document)
+    return EmailSection(title="\n".join(list_titles(document)), rows=rows)
