@@ -141,6 +141,15 @@ def test_passed_challenge_is_captured_at_the_return_url(browser, link, sandbox):
     assert reload_row(link).state == "paid"
 
 
+@pytest.mark.parametrize(("destination", "expected_status"), [("document", 302), ("iframe", 200)])
+def test_only_a_top_level_return_goes_on_to_the_payment_page(browser, destination, expected_status):
+    path = f"{browser.path}/attempts/{browser.pay(CHALLENGE_CARD).json['id']}/return"
+
+    response = browser.client.get(path, headers={"Sec-Fetch-Dest": destination})
+
+    assert response.status_code == expected_status
+
+
 def test_return_url_does_not_skip_the_challenge(browser, sandbox):
     attempt = browser.pay(CHALLENGE_CARD).json
 

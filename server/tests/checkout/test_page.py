@@ -202,3 +202,9 @@ def test_duplicate_payer_is_told_of_the_refund(owner, sandbox):
     sandbox.deliver_webhooks()
 
     assert "we are refunding your payment in full" in browser.read_page()
+
+
+def test_known_customer_is_not_asked_for_a_name(anonymous_client, client, owner):
+    invoice = create_sent_invoice(client, create_customer(owner))
+
+    assert "Full name" not in anonymous_client.get(invoice["url"]).text

@@ -145,6 +145,13 @@ def test_staff_send_receipts_for_their_own_payments_only(owner, sandbox, transac
     assert post_receipt(staff_client, transaction).status_code == 404
 
 
+def test_page_links_to_the_credit_note_of_a_refund(client, transaction):
+    client.post_with_key(f"/transactions/{transaction.id}/refunds", {"amountMinor": 2500})
+    [credit_note] = client.get(f"/tax-documents?transactionId={transaction.id}").json["items"]
+
+    assert f"/d/{credit_note['id']}.pdf" in read_receipt_page(client, transaction)
+
+
 def test_page_shows_refunds(client, transaction):
     refund = {"amountMinor": 2500, "reason": "returned"}
     client.post_with_key(f"/transactions/{transaction.id}/refunds", refund)

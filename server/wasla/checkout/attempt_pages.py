@@ -4,7 +4,8 @@ from contextlib import suppress
 from typing import Any
 from uuid import UUID
 
-from flask import Blueprint, Response, request
+from flask import Blueprint, Response, redirect, request
+from werkzeug import Response as BaseResponse
 
 from wasla.blueprints import ArgumentsParser
 from wasla.checkout import service
@@ -89,16 +90,20 @@ def cancel_attempt(token: str, attempt_id: UUID) -> Any:
 
 
 @blueprint.get("/attempts/<uuid:attempt_id>/return")
-def show_challenge_return(token: str, attempt_id: UUID) -> Response:
+def show_challenge_return(token: str, attempt_id: UUID) -> BaseResponse:
     """The challenge ends here, in the payment page's frame or in the app's sheet.
 
-    Whichever of those opened it fetches the outcome itself, so this page states none.
+    Whichever of those opened it fetches the outcome itself, so this page states none. A payer
+    whose bank opened it in a tab of its own goes on to the payment page.
     """
     attempt = find_attempt(token, attempt_id)
     if attempt is None:
         return render_public_page("checkout/templates/not_found.html", status=404)
     with suppress(GatewayUnavailableError):
         attempts.confirm_attempt(attempt)
+    payer, is_top_level = read_payer(), request.headers.get("Sec-Fetch-Dest") == "document"
+    if is_top_level and payer and payer.owns_attempt(attempt):
+        return redirect(f"{attempt.source.url}?lang={attempt.payer_language}")
     return render_public_page(
         "checkout/templates/challenge_return.html",
         merchant=attempt.merchant,

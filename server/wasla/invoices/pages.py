@@ -1,15 +1,25 @@
+import math
 from uuid import UUID
 
 from flask import Blueprint, Response
 
 from wasla.errors import NotFoundError
+from wasla.i18n import _
 from wasla.invoices.downloads import send_attachment
 from wasla.invoices.models import Invoice
 from wasla.invoices.queries import fetch_attachment
+from wasla.limits import MEGABYTE
 from wasla.payables.models import PayableState
 from wasla.payables.queries import fetch_payable_by_token
 
 blueprint = Blueprint("invoice_pages", __name__)
+
+
+@blueprint.app_template_global()
+def format_file_size(byte_count: int) -> str:
+    if byte_count >= MEGABYTE:
+        return _("%(size)s MB", size=f"{byte_count / MEGABYTE:.1f}")
+    return _("%(size)s KB", size=math.ceil(byte_count / 1024))
 
 
 @blueprint.get("/p/<token>/attachments/<uuid:attachment_id>")

@@ -6,7 +6,7 @@ from wasla.checkout.rendering import render_public_page
 from wasla.checkout.summary import build_summary_rows
 from wasla.receipts.content import build_payment_rows, build_receipt_heading, build_refund_rows
 from wasla.receipts.urls import find_transaction_by_receipt_token
-from wasla.tax_documents.queries import find_payment_document
+from wasla.tax_documents.queries import find_payment_document, list_credit_notes
 
 blueprint = Blueprint("receipt_pages", __name__)
 
@@ -25,4 +25,5 @@ def show_receipt(token: str) -> Response:
         refund_rows=build_refund_rows(transaction),
         payment_rows=build_payment_rows(transaction),
         document=find_payment_document(transaction),
+        credit_notes=list_credit_notes(transaction),
     )

@@ -92,6 +92,7 @@ img.logo {
   display: flex;
   align-items: center;
   gap: 4px;
+  margin-inline-start: auto;
   font-size: 0.875rem;
 }
 .summary[open] .toggle .icon {
@@ -138,6 +139,7 @@ img.logo {
 .status p {
   max-width: 22rem;
   color: var(--secondary);
+  text-wrap: balance;
 }
 .status-icon {
   display: grid;
@@ -189,59 +191,12 @@ img.logo {
   font-size: 0.8125rem;
   font-weight: 600;
 }
+[dir='rtl'] .pill:not(.success) .icon {
+  scale: -1 1;
+}
 .pill.success {
   background: #ddf5e7;
   color: #0b6b45;
-}
-
-/* For tax_documents/templates/details.html. */
-.tax-document {
-  display: grid;
-  gap: 10px;
-  padding: 16px;
-  border: 1px solid #e9e6dd;
-  border-radius: 20px;
-  background: #fff;
-  font-size: 0.9375rem;
-}
-.tax-document dl {
-  display: grid;
-  gap: 10px;
-}
-.tax-document dl > div {
-  display: flex;
-  justify-content: space-between;
-  gap: 16px;
-}
-.tax-document dt {
-  flex: none;
-  color: var(--secondary);
-}
-.tax-document dd {
-  text-align: end;
-}
-.tax-document h2 {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 0 16px;
-  font-size: 1rem;
-}
-.other-title {
-  color: var(--secondary);
-  font-weight: 400;
-}
-.tax-qr {
-  justify-self: center;
-}
-.tax-document a {
-  display: grid;
-  place-items: center;
-  min-height: 2.875rem;
-  border: 1px solid var(--border);
-  border-radius: 14px;
-  font-weight: 600;
-  text-decoration: none;
 }
 
 @keyframes draw {

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -34,3 +35,10 @@ def find_payment_document(transaction: Transaction) -> TaxDocument | None:
     return db.session.scalar(
         select(TaxDocument).filter_by(transaction_id=transaction.id, kind=DocumentKind.RECEIPT)
     )
+
+
+def list_credit_notes(transaction: Transaction) -> Sequence[TaxDocument]:
+    statement = select(TaxDocument).filter_by(
+        transaction_id=transaction.id, kind=DocumentKind.CREDIT_NOTE
+    )
+    return db.session.scalars(statement.order_by(TaxDocument.created_at)).all()

@@ -42,6 +42,10 @@ function createLink(user, fields) {
   });
 }
 
+function localizeUrl(url, language) {
+  return `${url}?lang=${language}`;
+}
+
 function getCardFrame(page) {
   return page.frameLocator('#card-frame');
 }
@@ -128,6 +132,7 @@ module.exports = {
   fillShippingAddress,
   getCardFrame,
   getSheetFrame,
+  localizeUrl,
   passChallenge,
   payOnPage,
   pressPay,

@@ -13,10 +13,13 @@ const {
   expectPaymentSuccess,
   fillCard,
   getSheetFrame,
+  localizeUrl,
   passChallenge,
   payOnPage,
   pressPay,
 } = require('./checkout');
+const { visitInvoiceStates } = require('./checkoutInvoiceStates');
+const { urls } = require('./stack');
 
 const SAMPLES = {
   en: {
@@ -51,10 +54,6 @@ async function createSampleBusiness(language) {
     ],
   };
   return { owner, document, note };
-}
-
-function localizeUrl(url, language) {
-  return `${url}?lang=${language}`;
 }
 
 async function visitPaymentStates({ page, language, owner, document, visit }) {
@@ -102,9 +101,18 @@ async function visitPaymentStates({ page, language, owner, document, visit }) {
   await page.waitForURL(/\/r\//);
   await visit('receipt');
 
+  await owner.post(`/transactions/${transaction.id}/refunds`, {});
+  await page.reload();
+  await visit('receipt-refunded');
+
   await page.context().clearCookies();
   await page.goto(url);
   await visit('paid');
+
+  await page.goto(
+    localizeUrl(`${link.url}/attempts/${transaction.id}/return`, language),
+  );
+  await visit('challenge-return');
 }
 
 async function visitFormVariants({
@@ -131,24 +139,36 @@ async function visitFormVariants({
   await page.goto(`${localizeUrl(link.url, language)}&preview=1`);
   await visit('preview');
 
-  const customer = await owner.post('/customers', {
-    name: 'Marina Hotel',
-    email: createEmail('hotel'),
-  });
-  const draft = await owner.post('/invoices', {
-    items: document.items,
-    note,
-    customerId: customer.id,
-  });
-  const invoice = await owner.post(`/invoices/${draft.id}/send`);
-  await page.goto(localizeUrl(invoice.url, language));
+  const editedLink = await createLink(owner, document);
+  await page.goto(localizeUrl(editedLink.url, language));
   await fillCard(page);
-  await visit('invoice');
-
-  await page.route(/\/attempts\?/, route => route.abort());
+  await owner.put(`/links/${editedLink.id}`, { ...document, currency: 'AED' });
   await pressPay(page);
-  await expect(page.locator('#checking')).toBeVisible();
-  await visit('checking');
+  await expect(page.locator('#reload-notice')).toBeVisible();
+  await fillCard(page);
+  await visit('total-changed');
+
+  await page.route(/\/v1\/tokens/, route => route.abort(), { times: 1 });
+  await pressPay(page);
+  await expect(page.locator('#failure')).toBeVisible();
+  await visit('offline');
+
+  const multiUseLink = await createLink(owner, {
+    ...document,
+    singleUse: false,
+  });
+  await payOnPage(page, localizeUrl(multiUseLink.url, language));
+  await visit('success-multi-use');
+
+  const charge = await owner.post('/charges', {
+    amountMinor: 24000,
+    currency: 'AED',
+    taxPct: '5',
+    method: 'qr',
+  });
+  await page.goto(localizeUrl(charge.url, language));
+  await fillCard(page);
+  await visit('qr-charge');
 }
 
 async function visitClosedStates(
@@ -163,6 +183,7 @@ async function visitClosedStates(
     void: voidLink.url,
     unavailable: openLink.url,
     'not-found': `${openLink.url}x`,
+    'processor-return': `${urls.api}/processor/return`,
   };
   for (const [state, url] of Object.entries(urlsByState)) {
     await page.goto(localizeUrl(url, language));
@@ -188,7 +209,8 @@ async function visitPageStates(page, language, visit) {
   });
   await visitPaymentStates(context);
   await visitFormVariants(context);
+  await visitInvoiceStates(context);
   await visitClosedStates(context, expiringLink);
 }
 
-module.exports = { createSampleBusiness, localizeUrl, visitPageStates };
+module.exports = { visitPageStates };

@@ -112,6 +112,19 @@ function applyFormat({ input, format }) {
   }
 }
 
+/** Moves on from a complete value. A UnionPay number can continue past 16 digits. */
+function focusNextField(field) {
+  const card = readCard();
+  const numberLength = { amex: 15, unionpay: 19 }[findBrand()?.id] ?? 16;
+  const nextInput = fields[fields.indexOf(field) + 1]?.input;
+  const isComplete =
+    !field.findError(card) &&
+    (field.input !== numberInput || card.number.length === numberLength);
+  if (isComplete && nextInput?.value === '') {
+    nextInput.focus();
+  }
+}
+
 async function tokenizeCard() {
   const card = readCard();
   fields.forEach(({ input, findError }) => showError(input, findError(card)));
@@ -127,10 +140,13 @@ async function tokenizeCard() {
 
 for (const field of fields) {
   const { input, findError } = field;
-  input.addEventListener('input', () => {
+  input.addEventListener('input', ({ inputType }) => {
     applyFormat(field);
     showError(input, null);
     document.getElementById('brand').textContent = findBrand()?.name ?? '';
+    if (inputType?.startsWith('insert')) {
+      focusNextField(field);
+    }
   });
   input.addEventListener('blur', () =>
     showError(input, input.value && findError(readCard())),

@@ -1,11 +1,12 @@
 {# The payment form's fields. A field's `name` is its path in the request body. #}
 {% from "checkout/templates/macros.html" import render_icon %}
-{% macro render_field(name, label, autocomplete, type="text", is_required=False, max_length=200) %}
+{% macro render_field(name, label, autocomplete, type="text", is_required=False, max_length=200, hint="") %}
 <div class="field">
   <label class="label" for="{{ name }}">{{ label }} <span class="optional">{{ _("(optional)") }}</span></label>
-  <input class="input" id="{{ name }}" name="{{ name }}" type="{{ type }}" autocomplete="{{ autocomplete }}" maxlength="{{ max_length }}" aria-describedby="{{ name }}-error"
+  <input class="input" id="{{ name }}" name="{{ name }}" type="{{ type }}" autocomplete="{{ autocomplete }}" maxlength="{{ max_length }}" aria-describedby="{{ name }}-error{{ ' ' ~ name ~ '-hint' if hint }}"
     {%- if type != "text" %} dir="ltr"{% endif %}{{ " required" if is_required }}>
   <p class="field-error" id="{{ name }}-error"></p>
+  {% if hint %}<p class="field-hint caption" id="{{ name }}-hint">{{ hint }}</p>{% endif %}
 </div>
 {% endmacro %}
 

@@ -47,8 +47,9 @@
       </div>
       <p class="divider caption">{{ _("or pay by card") }}</p>
     </div>
-    {{ render_field("email", _("Email for your receipt"), "email", type="email", max_length=254) }}
-    {% if not payable.shipping_required %}{{ render_field("name", _("Full name"), "name") }}{% endif %}
+    {% set email_hint = _("Leave it empty to use your email on file.") if payable.customer and payable.customer.email else "" %}
+    {{ render_field("email", _("Email for your receipt"), "email", type="email", max_length=254, hint=email_hint) }}
+    {% if not (payable.shipping_required or payable.customer) %}{{ render_field("name", _("Full name"), "name") }}{% endif %}
     <iframe id="card-frame" title="{{ _('Card details') }}"></iframe>
     <p class="notice error" id="failure" role="alert" hidden></p>
     <button class="button" id="pay" disabled>{{ render_icon("lock") }}<span aria-live="polite">{{ base_quote.payLabel }}</span></button>

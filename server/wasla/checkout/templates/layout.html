@@ -1,7 +1,7 @@
 {#
   Every public page extends this and is rendered by `checkout.rendering.render_public_page`.
-  The policy refuses inline scripts and style attributes: use the classes of static/base.css and
-  static/page.css. They are inlined, which saves a round trip before the first paint.
+  The policy refuses inline scripts and style attributes: use the classes of static/*.css.
+  They are inlined, which saves a round trip before the first paint.
 #}
 <!doctype html>
 <html lang="{{ get_language() }}" dir="{{ get_text_direction() }}">
@@ -17,6 +17,7 @@
   <style nonce="{{ style_nonce }}">
     {% include "static/base.css" %}
     {% include "static/page.css" %}
+    {% include "static/documents.css" %}
     {% block styles %}{% endblock %}
     :root { --brand: {{ brand_color }}; --on-brand: {{ brand_text_color }}; }
   </style>

@@ -5,6 +5,7 @@
   "clock": "M12 3a9 9 0 100 18 9 9 0 000-18zM12 7.5V12l3 2",
   "close": "M6 6l12 12M18 6L6 18",
   "download": "M12 4v11M7.5 11l4.5 4.5 4.5-4.5M5 20h14",
+  "file": "M14 3H7a2 2 0 00-2 2v14a2 2 0 002 2h10a2 2 0 002-2V8zM14 3v5h5M9 13h6M9 17h4",
   "lock": "M7 10h10a2 2 0 012 2v7a2 2 0 01-2 2H7a2 2 0 01-2-2v-7a2 2 0 012-2zM8 10V7a4 4 0 018 0v3M12 15v1",
   "pause": "M12 3a9 9 0 100 18 9 9 0 000-18zM10 9v6M14 9v6",
   "receipt": "M6 3h12v18l-3-2-3 2-3-2-3 2zM9.5 8h5M9.5 12h5",
@@ -30,6 +31,14 @@
 {% set label %}<span class="currency">{{ get_currency_label(currency) }}</span>{% endset %}
 {% set figure %}<span class="figure">{{ format_amount(amount_minor, currency) }}</span>{% endset %}
 <span class="amount">{{ figure if get_language() == "ar" else label }} {{ label if get_language() == "ar" else figure }}</span>
+{% endmacro %}
+
+{% macro render_file(url, name, caption) %}
+<a class="file" href="{{ url }}">
+  <span class="file-icon">{{ render_icon("file") }}</span>
+  <span class="file-name"><bdi>{{ name }}</bdi> <span class="caption">{{ caption }}</span></span>
+  {{ render_icon("download") }}
+</a>
 {% endmacro %}
 
 {# `rows` is a list of `formatting.SummaryRow`. #}

@@ -1,5 +1,5 @@
 {# What an invoice adds to its public page. Context: `payable`. #}
-{% from "checkout/templates/macros.html" import render_icon %}
+{% from "checkout/templates/macros.html" import render_file %}
 {% if payable.current_state == "overdue" %}
 <p class="notice warning">{{ _("This invoice is past its due date. You can still pay it here.") }}</p>
 {% endif %}
@@ -15,7 +15,8 @@
   <h2 class="label">{{ _("Attachments") }}</h2>
   <div class="rows">
     {% for attachment in payable.attachments %}
-    <a class="button secondary" href="{{ url_for('invoice_pages.download_attachment', token=payable.token, attachment_id=attachment.id) }}">{{ render_icon("download") }}<bdi>{{ attachment.file_name }}</bdi></a>
+    {% set url = url_for("invoice_pages.download_attachment", token=payable.token, attachment_id=attachment.id) %}
+    {{ render_file(url, attachment.file_name, format_file_size(attachment.size_bytes)) }}
     {% endfor %}
   </div>
 </section>

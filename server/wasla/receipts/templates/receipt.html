@@ -1,5 +1,5 @@
 {% extends "checkout/templates/layout.html" %}
-{% from "checkout/templates/macros.html" import render_amount, render_icon, render_rows with context %}
+{% from "checkout/templates/macros.html" import render_amount, render_file, render_icon, render_rows with context %}
 {% block title %}{{ _("Receipt") }}{% endblock %}
 {% block head %}
 <meta property="og:type" content="website">
@@ -31,4 +31,11 @@
 </section>
 {% endif %}
 {% if document %}{% include "tax_documents/templates/details.html" %}{% endif %}
+{% if credit_notes %}
+<div class="card rows">
+  {% for credit_note in credit_notes %}
+  {{ render_file(credit_note.url ~ "?lang=" ~ get_language(), list_titles(credit_note)[0], credit_note.number) }}
+  {% endfor %}
+</div>
+{% endif %}
 {% endblock %}

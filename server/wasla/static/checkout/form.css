@@ -4,6 +4,9 @@
 .field:has(:required) .optional {
   display: none;
 }
+.field-hint {
+  padding: 4px 4px 0;
+}
 .select {
   position: relative;
 }

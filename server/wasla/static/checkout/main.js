@@ -80,6 +80,7 @@ async function followAttempt(firstResponse) {
 /** Pays with the wallet of `walletButton`, or without one by card. */
 async function pay(walletButton) {
   showMessage('failure', null);
+  showMessage('reload-notice', null);
   const quote = await fetchQuote();
   if (!quote) {
     form.elements.tipAmount.focus();

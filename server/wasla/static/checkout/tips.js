@@ -39,4 +39,10 @@ export function watchTip(onChange) {
       onChange();
     }
   });
+  // Arrow keys also raise "click", with a `detail` of 0, and must keep the focus in the group.
+  form.querySelector('[value=other]')?.addEventListener('click', event => {
+    if (event.detail > 0) {
+      form.elements.tipAmount.focus();
+    }
+  });
 }
