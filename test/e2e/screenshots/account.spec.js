@@ -50,6 +50,10 @@ test('onboarding', async ({ page, openApp, capture, language, t }) => {
   await page.getByRole('alert').waitFor();
   await capture('onboarding-money');
 
+  await simulatePhone(page, { isOnline: false });
+  await capture('onboarding-offline');
+  await simulatePhone(page, { isOnline: true });
+
   await page.route('**/processor/connect', route => route.abort());
   await getField(page, t('settings:profile.taxNumber')).fill('310122393500003');
   await getButton(page, t('onboarding:create')).click();

@@ -7,6 +7,7 @@ const {
   simulatePhone,
 } = require('../support/app');
 const { test } = require('../support/fixtures');
+const { captureLoadStates } = require('../support/loadStates');
 const { chooseFile, getCustomerFilePath } = require('../support/people');
 
 const LONG_NAME = 'Al Noor International Events and Hospitality Management LLC';
@@ -39,7 +40,7 @@ test('customers', async ({ page, openApp, owner, capture, t }) => {
   await createKeyedCharge(owner, { customerId: layla.id, currency: 'USD' });
   await createKeyedCharge(owner, {
     customerId: company.id,
-    amountMinor: 99999999,
+    amountMinor: 999999999,
   });
 
   await getButton(page, t('customers:add')).click();
@@ -132,6 +133,9 @@ test('customer import', async ({ page, openApp, owner, capture, t }) => {
   await getRow(page, t('customers:import.contacts')).click();
   await page.getByRole('checkbox').first().click();
   await capture('import-contacts');
+  await page.getByRole('searchbox').fill('Noura');
+  await getVisibleText(page, t('noResults.title')).waitFor();
+  await capture('import-contacts-no-matches');
   await getButton(page, t('actions.back')).click();
 
   const fileRow = getRow(page, t('customers:import.csv'));
@@ -148,11 +152,95 @@ test('customer import', async ({ page, openApp, owner, capture, t }) => {
   );
   await chooseFile(page, fileRow, getCustomerFilePath('missing-name.csv'));
   await capture('import-progress');
+  await getButton(page, t('actions.back')).click();
+  await capture('customers-import-running');
   await (await heldRoute).abort();
+  await getRow(page, t('customers:job.failed.message')).waitFor();
+  await capture('customers-import-failed');
+  await getRow(page, t('customers:job.failed.message')).click();
   await getRow(page, t('customers:import.interrupted')).waitFor();
   await capture('import-interrupted');
 
+  const heldRetry = new Promise(resolve =>
+    page.route('**/customers/import', resolve, { times: 1 }),
+  );
   await getRow(page, t('customers:import.interrupted')).click();
+  await getButton(page, t('actions.back')).click();
+  await (await heldRetry).continue();
+  await getRow(page, t('customers:job.finished.title')).waitFor();
+  await capture('customers-import-finished');
+  await getRow(page, t('customers:job.finished.title')).click();
   await getButton(page, t('actions.done')).waitFor();
   await capture('import-report');
+
+  await getButton(page, t('customers:report.restart')).click();
+  await chooseFile(page, fileRow, {
+    name: 'customers.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(`name,email\n${LONG_NAME},accounts\n,zoe@example.com`),
+  });
+  await getVisibleText(page, t('customers:report.nothingTitle')).waitFor();
+  await capture('import-report-nothing');
+  await getButton(page, t('customers:report.restart')).click();
+  await simulatePhone(page, { isOnline: false });
+  await capture('import-offline');
+});
+
+test('customers without data', async ({ page, openApp, owner, capture, t }) => {
+  const layla = await owner.post('/customers', { name: 'Layla Haddad' });
+  const omar = await owner.post('/customers', { name: 'Omar Saleh' });
+  await openApp(owner);
+  await page.getByRole('tab', { name: t('tabs.Customers') }).waitFor();
+  await captureLoadStates(
+    { page, capture, t },
+    {
+      name: 'customers',
+      pathname: '/customers',
+      open: () => openTab(page, t('tabs.Customers')),
+    },
+  );
+  await getRow(page, layla.name).waitFor();
+  await captureLoadStates(
+    { page, capture, t },
+    {
+      name: 'customer',
+      pathname: `/customers/${layla.id}`,
+      open: () => getRow(page, layla.name).click(),
+    },
+  );
+  await getButton(page, t('actions.back')).click();
+
+  await page.route(
+    `**/customers/${omar.id}`,
+    async route => {
+      await owner.delete(`/customers/${omar.id}`);
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await getRow(page, omar.name).click();
+  await getVisibleText(page, t('errors.notFoundTitle')).waitFor();
+  await capture('customer-not-found');
+});
+
+test('customer picker without data', async ({
+  page,
+  openApp,
+  owner,
+  capture,
+  t,
+}) => {
+  await openApp(owner);
+  const customerChip = getButton(page, t('charge:customer'));
+  await customerChip.waitFor();
+  await captureLoadStates(
+    { page, capture, t },
+    {
+      name: 'customer-picker',
+      pathname: '/customers',
+      open: () => customerChip.click(),
+    },
+  );
+  await getVisibleText(page, t('customers:empty.title')).waitFor();
+  await capture('customer-picker-empty');
 });

@@ -21,7 +21,7 @@ const { addItem } = require('../support/links');
 const { urls } = require('../support/stack');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const TALL_VIEWPORT = { width: 390, height: 1700 };
+const TALL_HEIGHT = 1700;
 const LONG_NAME =
   'Al Futtaim Hospitality and Facilities Management Company LLC';
 
@@ -47,7 +47,14 @@ async function openInvoice(page, t, rowPattern) {
   await getVisibleText(page, t('invoices:detail.facts')).waitFor();
 }
 
-test('invoice editor', async ({ page, openApp, owner, capture, t }) => {
+test('invoice editor', async ({
+  page,
+  viewport,
+  openApp,
+  owner,
+  capture,
+  t,
+}) => {
   await createCustomer(owner);
   await openApp(owner);
   await openNewInvoice(page, t);
@@ -110,9 +117,9 @@ test('invoice editor', async ({ page, openApp, owner, capture, t }) => {
   }).waitFor();
 
   await simulatePhone(page, { isOnline: false });
-  await page.setViewportSize(TALL_VIEWPORT);
+  await page.setViewportSize({ ...viewport, height: TALL_HEIGHT });
   await capture('invoice-editor-offline');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await page.setViewportSize(viewport);
   await simulatePhone(page, { isOnline: true });
   await getButton(page, t('invoices:send.start')).click();
   await capture('invoice-send-confirmation');
@@ -130,6 +137,7 @@ test('invoice editor', async ({ page, openApp, owner, capture, t }) => {
 test('invoice detail', async ({
   page,
   context,
+  viewport,
   openApp,
   owner,
   capture,
@@ -173,13 +181,13 @@ test('invoice detail', async ({
   const payerPage = await context.newPage();
   await payOnPage(payerPage, draft.url);
   await payerPage.close();
-  await page.setViewportSize(TALL_VIEWPORT);
+  await page.setViewportSize({ ...viewport, height: TALL_HEIGHT });
   await getVisibleText(page, t('invoices:detail.payments')).waitFor();
   await capture('invoice-paid');
 
   await openInvoice(page, t, /نور للفعاليات/);
   await capture('invoice-overdue');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await page.setViewportSize(viewport);
   await getButton(page, t('invoices:markPaid.action')).click();
   await capture('invoice-mark-paid');
   await page.getByRole('dialog').getByRole('button').last().click();
@@ -188,6 +196,15 @@ test('invoice detail', async ({
     t('invoices:timeline.paid_by_bank_transfer'),
   ).waitFor();
   await capture('invoice-marked-paid');
+  await getButton(page, t('invoices:markUnpaid.action')).click();
+  await capture('invoice-mark-unpaid');
+  await getButton(
+    page.getByRole('alertdialog'),
+    t('invoices:markUnpaid.action'),
+  ).click();
+  await getButton(page, t('invoices:markPaid.action')).waitFor();
+  await getButton(page, t('invoices:resend.action')).scrollIntoViewIfNeeded();
+  await capture('invoice-marked-unpaid');
 
   await page.setViewportSize({ width: 360, height: 640 });
   await openInvoice(page, t, /Al Futtaim/);

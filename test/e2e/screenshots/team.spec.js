@@ -1,6 +1,12 @@
 const { createEmail } = require('../support/api');
-const { getButton, getVisibleText, openTab } = require('../support/app');
+const {
+  getButton,
+  getVisibleText,
+  openTab,
+  simulatePhone,
+} = require('../support/app');
 const { test } = require('../support/fixtures');
+const { captureLoadStates } = require('../support/loadStates');
 const { createMember } = require('../support/people');
 
 function getRow(page, text) {
@@ -58,6 +64,8 @@ test('team', async ({ page, openApp, owner, capture, t }) => {
   await getButton(page, t('team:invite.send')).click();
   await getVisibleText(page, t('team:fields.storeRequired')).waitFor();
   await capture('team-invite-invalid');
+  await simulatePhone(page, { isOnline: false });
+  await capture('team-invite-offline');
 });
 
 test('team of a manager who is limited to one store', async ({
@@ -85,4 +93,30 @@ test('team of a manager who is limited to one store', async ({
   );
   await openTeam(page, t);
   await capture('team-limited-manager-small');
+});
+
+test('team without data', async ({ page, openApp, owner, capture, t }) => {
+  const manager = await createMember(owner, {
+    role: 'manager',
+    allStores: true,
+  });
+  await openApp(manager);
+  await openTab(page, t('tabs.More'));
+  await captureLoadStates(
+    { page, capture, t },
+    {
+      name: 'team',
+      pathname: '/members',
+      open: () => getRow(page, t('team:title')).click(),
+    },
+  );
+  await getButton(page, t('team:invite.title')).waitFor();
+  await getButton(page, t('actions.back')).click();
+  await capture('more-manager');
+
+  const { member } = await manager.get('/me');
+  await owner.patch(`/members/${member.id}`, { role: 'staff' });
+  await getRow(page, t('team:title')).click();
+  await getVisibleText(page, t('errors.forbiddenTitle')).waitFor();
+  await capture('team-forbidden');
 });
