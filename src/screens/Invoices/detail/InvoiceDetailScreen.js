@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useInvoice } from '../../../api/invoices';
-import { Banner, SetupBanner } from '../../../components/Banner';
+import { SetupBanner } from '../../../components/Banner';
 import { DocumentDetailLayout } from '../../../components/Documents/DocumentDetailLayout';
 import { HeaderStatus } from '../../../components/Header';
 import { HeroAmount } from '../../../components/HeroAmount';
@@ -11,13 +11,14 @@ import { OfflineNotice } from '../../../components/OfflineNotice';
 import { getVisibleData } from '../../../components/StateViews';
 import { TaxDocumentRows } from '../../../components/TaxDocumentRows';
 import { useDates } from '../../../hooks/useDates';
-import { isolateLeftToRight } from '../../../utils/bidi';
 import {
   describeProgress,
   isPayable,
   isTemplate,
 } from '../../../utils/invoiceText';
 import { InvoiceStatePill } from '../InvoiceStatePill';
+import { capitalizeText } from './capitalizeText';
+import { DeliveryFailureBanner } from './DeliveryFailureBanner';
 import { InvoiceActionRows, InvoiceFooter } from './InvoiceActions';
 import {
   AttachmentList,
@@ -44,33 +45,19 @@ function InvoiceSummary({ invoice }) {
       <HeaderStatus pill={<InvoiceStatePill invoice={invoice} />}>
         {invoice.paidAt
           ? dates.formatDateTime(invoice.paidAt)
-          : describeProgress(invoice, dates)}
+          : capitalizeText(describeProgress(invoice, dates) ?? '')}
       </HeaderStatus>
     </>
   );
 }
 
-function DeliveryFailureBanner({ invoice }) {
-  const { t } = useTranslation('invoices');
-  const lastEmail = invoice.timeline.filter(event => event.emailStatus).pop();
-  return isPayable(invoice) && lastEmail?.emailStatus === 'failed' ? (
-    <Banner
-      tone="error"
-      icon="email-alert-outline"
-      title={t('detail.undeliveredTitle')}
-      message={t('detail.undelivered', {
-        email: isolateLeftToRight(lastEmail.toEmail),
-      })}
-    />
-  ) : null;
-}
-
 function InvoiceSections({ invoice }) {
+  const { t } = useTranslation('invoices');
   const isClosed = invoice.state === 'paid' || invoice.state === 'void';
   return (
     <>
       {!isClosed && <SetupBanner />}
-      {!isClosed && <OfflineNotice />}
+      {!isClosed && <OfflineNotice message={t('detail.offline')} />}
       <DeliveryFailureBanner invoice={invoice} />
       <RecipientRow invoice={invoice} />
       <SeriesCard invoice={invoice} />

@@ -13,6 +13,7 @@ import {
   isTemplate,
 } from '../../../utils/invoiceText';
 import { InvoiceStatePill } from '../InvoiceStatePill';
+import { capitalizeText } from './capitalizeText';
 
 const COLLAPSED_CHILD_COUNT = 4;
 
@@ -80,7 +81,7 @@ export function SeriesCard({ invoice }) {
       <ListRow
         icon="autorenew"
         title={t('series.partOf')}
-        subtitle={describePeriod(invoice)}
+        subtitle={capitalizeText(describePeriod(invoice))}
         hasChevron
         onPress={() =>
           navigation.push('InvoiceDetail', { id: invoice.parent.id })

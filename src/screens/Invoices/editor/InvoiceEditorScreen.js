@@ -58,7 +58,9 @@ function InvoiceForm({ title, initialValues, id, draftId }) {
       <ScreenBody>
         <SetupBanner />
         <DraftBanner draftId={draftId} />
-        <OfflineNotice message={isOnServer ? undefined : t('editor.offline')} />
+        <OfflineNotice
+          message={t(isOnServer ? 'detail.offline' : 'editor.offline')}
+        />
         <View style={[styles.fields, form.isSubmitting && styles.locked]}>
           <InvoiceFields form={form}>
             <AttachmentsField

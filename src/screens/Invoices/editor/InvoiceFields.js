@@ -28,7 +28,10 @@ import { RecurrenceRow } from './RecurrenceRow';
 function RemindersRow({ form }) {
   const { t } = useTranslation('invoices');
   const { reminderOffsets } = useAccount().merchant;
-  const timing = reminderOffsets.map(describeReminderOffset).join(' · ');
+  // No-break spaces make the hint wrap between reminders, not inside one.
+  const timing = reminderOffsets
+    .map(offset => describeReminderOffset(offset).replaceAll(' ', '\u00A0'))
+    .join('\u00A0· ');
   return (
     <FormToggleRow
       form={form}
