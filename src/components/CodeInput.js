@@ -34,6 +34,14 @@ export function CodeInput({ value, onChange, error }) {
     }
   }, [error, offset]);
 
+  function handleChangeText(text) {
+    const digits = extractDigits(text);
+    // A digit that is typed or pasted after a refused code starts a new one.
+    const isNewCode = Boolean(error) && digits.length > CODE_LENGTH;
+    const start = isNewCode ? CODE_LENGTH : 0;
+    onChange(digits.slice(start, start + CODE_LENGTH));
+  }
+
   return (
     <View style={styles.field}>
       <Animated.View style={[styles.boxes, shakeStyle]}>
@@ -57,9 +65,7 @@ export function CodeInput({ value, onChange, error }) {
           caretHidden
           inputMode="numeric"
           value={value}
-          onChangeText={text =>
-            onChange(extractDigits(text).slice(0, CODE_LENGTH))
-          }
+          onChangeText={handleChangeText}
           style={styles.input}
         />
       </Animated.View>
