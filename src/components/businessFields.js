@@ -6,17 +6,19 @@ import { useFeeSchedule } from '../api/merchant';
 import { formatPercentage } from '../utils/money';
 import { Banner } from './Banner';
 import { CurrencySheet } from './CurrencySheet';
+import { FocusingFormField } from './FocusingFormField';
 import { SettingRow } from './SettingRow';
-import { FormField, inputKinds } from './TextField';
+import { inputKinds } from './TextField';
 
 export function TaxNumberField({ form, country }) {
   const { t } = useTranslation('settings');
   return (
-    <FormField
+    <FocusingFormField
       form={form}
       name="taxNumber"
       label={t('profile.taxNumber')}
       hint={t(`profile.taxNumberHint.${country}`)}
+      icon="card-account-details-outline"
       {...inputKinds.integer}
     />
   );

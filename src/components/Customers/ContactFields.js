@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../api/account';
 import { isolateLeftToRight } from '../../utils/bidi';
-import { FormField, inputKinds } from '../TextField';
+import { FocusingFormField } from '../FocusingFormField';
+import { inputKinds } from '../TextField';
 
 const EXAMPLE_PHONES = { AE: '050 123 4567', SA: '051 234 5678' };
 
@@ -12,7 +13,7 @@ export function ContactFields({ form, emailHint }) {
   const { merchant } = useAccount();
   return (
     <>
-      <FormField
+      <FocusingFormField
         form={form}
         name="name"
         label={t('fields.name')}
@@ -22,7 +23,7 @@ export function ContactFields({ form, emailHint }) {
         autoComplete="off"
         autoCorrect={false}
       />
-      <FormField
+      <FocusingFormField
         form={form}
         name="email"
         label={t('fields.email')}
@@ -32,7 +33,7 @@ export function ContactFields({ form, emailHint }) {
         autoComplete="off"
         {...inputKinds.email}
       />
-      <FormField
+      <FocusingFormField
         form={form}
         name="phone"
         label={t('fields.phone')}

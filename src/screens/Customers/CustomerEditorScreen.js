@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../api/account';
 import { useDeleteCustomer } from '../../api/customers';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { ContactFields } from '../../components/Customers/ContactFields';
 import { useCustomerForm } from '../../components/Customers/useCustomerForm';
+import { FocusingFormField } from '../../components/FocusingFormField';
 import { ScreenHeader } from '../../components/Header';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { AddRow, SettingRow } from '../../components/SettingRow';
-import { FormField } from '../../components/TextField';
 import { showErrorToast, showToast } from '../../components/Toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -33,14 +32,14 @@ function TaxFields({ form }) {
   }
   return (
     <>
-      <FormField
+      <FocusingFormField
         form={form}
         name="address"
         label={t('fields.address')}
         autoComplete="off"
         multiline
       />
-      <FormField
+      <FocusingFormField
         form={form}
         name="taxNumber"
         label={t('fields.taxNumber')}
@@ -93,7 +92,6 @@ function DeleteRow({ customer, onDeleted }) {
 export function CustomerEditorScreen({ navigation, route }) {
   const { t } = useTranslation('customers');
   const { can } = useAccount();
-  const isOnline = useIsOnline();
   const customer = route.params?.customer;
   const isNew = !customer?.id;
   const form = useCustomerForm({ customer, onSaved: handleSaved });
@@ -112,17 +110,17 @@ export function CustomerEditorScreen({ navigation, route }) {
   function handleDeleted() {
     allowLeaving();
     showToast(t('delete.done'));
-    // Also closes the customer's detail screen, from which the editor opens.
-    navigation.pop(2);
+    // The editor opens from an invoice, which stays, or from the customer's detail, which closes.
+    const previousRoute = navigation.getState().routes.at(-2);
+    navigation.pop(previousRoute.name === 'CustomerDetail' ? 2 : 1);
   }
 
   return (
     <Screen>
       <ScreenHeader title={t(isNew ? 'new' : 'edit')} />
       <ScreenBody>
-        <OfflineNotice />
         <ContactFields form={form} emailHint={t('fields.emailHint')} />
-        <FormField
+        <FocusingFormField
           form={form}
           name="notes"
           label={t('fields.notes')}
@@ -135,9 +133,8 @@ export function CustomerEditorScreen({ navigation, route }) {
         )}
       </ScreenBody>
       <ScreenFooter>
-        <Button
+        <OnlineButton
           title={t('actions.save')}
-          disabled={!isOnline}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />

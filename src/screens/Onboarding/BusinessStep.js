@@ -4,9 +4,9 @@ import { useAccount } from '../../api/account';
 import { Caption, SectionLabel } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { FocusingFormField } from '../../components/FocusingFormField';
 import { LogoField } from '../../components/LogoField';
 import { OptionRow } from '../../components/SettingRow';
-import { FormField } from '../../components/TextField';
 import { COUNTRIES } from '../../constants/countries';
 import { useAccountActions } from '../../hooks/useAccountActions';
 import { isolateLeftToRight } from '../../utils/bidi';
@@ -31,14 +31,14 @@ export function BusinessStep({ form }) {
 
   return (
     <>
-      <FormField
+      <FocusingFormField
         form={form}
         name="name"
         label={t('profile.name')}
         icon="storefront-outline"
         autoCapitalize="words"
       />
-      <FormField
+      <FocusingFormField
         form={form}
         name="ownerName"
         label={t('onboarding:business.ownerName')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { signOut } from '../../api/auth';
 import { AppText } from '../../components/AppText';
@@ -7,13 +8,13 @@ import { Chip } from '../../components/Chip';
 import { HeaderSurface } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { colors } from '../../constants/colors';
-import { radii, spacing } from '../../constants/layout';
+import { spacing } from '../../constants/layout';
+import { StepProgress } from './StepProgress';
 
-// The last step is the processor's page.
-const STEP_NUMBERS = [1, 2, 3];
-
-export function OnboardingHeader({ stepNumber, title, lead, onBack }) {
+/** The title and lead are hidden while the keyboard is open, to leave room for the form. */
+export function OnboardingHeader({ step, onBack }) {
   const { t } = useTranslation('onboarding');
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <HeaderSurface>
       <View style={styles.bar}>
@@ -25,41 +26,23 @@ export function OnboardingHeader({ stepNumber, title, lead, onBack }) {
             onPress={onBack}
           />
         )}
-        <View style={styles.progress}>
-          <AppText variant="label" color={colors.goldOnDark}>
-            {t('step', { number: stepNumber, total: STEP_NUMBERS.length })}
-          </AppText>
-          <View aria-hidden style={styles.segments}>
-            {STEP_NUMBERS.map(number => (
-              <View
-                key={number}
-                style={[styles.segment, number <= stepNumber && styles.reached]}
-              />
-            ))}
-          </View>
-        </View>
+        <StepProgress step={step} style={styles.progress} />
         <Chip isOnDark title={t('actions.signOut')} onPress={signOut} />
       </View>
-      <View style={styles.text}>
-        <AppText role="heading" variant="tabTitle" color={colors.white}>
-          {title}
-        </AppText>
-        <AppText color={colors.textOnDark}>{lead}</AppText>
-      </View>
+      {!isKeyboardVisible && (
+        <View style={styles.text}>
+          <AppText role="heading" variant="tabTitle" color={colors.white}>
+            {t(`${step}.title`)}
+          </AppText>
+          <AppText color={colors.textOnDark}>{t(`${step}.lead`)}</AppText>
+        </View>
+      )}
     </HeaderSurface>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  progress: { flex: 1, gap: 6 },
-  segments: { flexDirection: 'row', gap: 4 },
-  segment: {
-    width: 32,
-    height: 4,
-    borderRadius: radii.pill,
-    backgroundColor: colors.borderOnDark,
-  },
-  reached: { backgroundColor: colors.gold },
+  progress: { flex: 1 },
   text: { gap: 2, paddingBottom: 4 },
 });

@@ -66,9 +66,7 @@ export function OnboardingScreen() {
   return (
     <Screen>
       <OnboardingHeader
-        stepNumber={isFirstStep ? 1 : 2}
-        title={t(`${step}.title`)}
-        lead={t(`${step}.lead`)}
+        step={step}
         onBack={isFirstStep ? undefined : () => setStep('business')}
       />
       <ScreenBody key={step}>

@@ -17,8 +17,10 @@ import { Spinner } from '../../components/Spinner';
 import { ErrorState, QueryFallback } from '../../components/StateViews';
 import { getErrorMessage, showToast } from '../../components/Toast';
 import { WebPageView } from '../../components/WebPageView';
+import { spacing } from '../../constants/layout';
 import { useAdapters } from '../../hooks/useAdapters';
 import { ProcessorState } from './ProcessorState';
+import { StepProgress } from './StepProgress';
 
 /** The processor's own onboarding pages. */
 function ConnectPage({ onReturn, onRetry }) {
@@ -99,7 +101,7 @@ function ConnectResult({ navigation, onReopen }) {
   );
 }
 
-export function ProcessorConnectScreen({ navigation }) {
+export function ProcessorConnectScreen({ navigation, route }) {
   const { t } = useTranslation('onboarding');
   const [hasReturned, setHasReturned] = useState(false);
   const [retryCount, setRetryCount] = useState(0);
@@ -116,7 +118,11 @@ export function ProcessorConnectScreen({ navigation }) {
             />
           )
         }
-      />
+      >
+        {route.params?.isOnboarding && (
+          <StepProgress step="processor" style={styles.progress} />
+        )}
+      </ScreenHeader>
       {hasReturned ? (
         <ConnectResult
           navigation={navigation}
@@ -135,4 +141,5 @@ export function ProcessorConnectScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
 });

@@ -18,7 +18,7 @@ export function BackgroundTask() {
 
   useEffect(() => {
     if (shouldConnect) {
-      navigation.navigate('ProcessorConnect');
+      navigation.navigate('ProcessorConnect', { isOnboarding: true });
     }
   }, [navigation, shouldConnect]);
 

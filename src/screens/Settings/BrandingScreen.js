@@ -1,4 +1,3 @@
-import { BRAND_COLOR_PRESETS } from '../../constants/colors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +6,12 @@ import { useReplaceLogo } from '../../api/merchant';
 import { SectionLabel } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
+import { FocusingFormField } from '../../components/FocusingFormField';
 import { Icon } from '../../components/Icon';
 import { LogoField } from '../../components/LogoField';
-import { FormField } from '../../components/TextField';
 import { getErrorMessage, showToast } from '../../components/Toast';
 import { Touchable } from '../../components/Touchable';
+import { BRAND_COLOR_PRESETS } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { chooseTextColor, parseColor } from './brandColors';
@@ -101,7 +101,7 @@ export function BrandingScreen() {
         onChange={color => form.setFieldValue('brandColor', color)}
       />
       <StoredLogoField imageUrl={merchant.logoUrl} />
-      <FormField
+      <FocusingFormField
         form={form}
         name="brandColor"
         label={t('branding.colorCode')}

@@ -10,8 +10,8 @@ import {
   TaxNumberField,
 } from '../../components/businessFields';
 import { RowGroup } from '../../components/Card';
+import { FocusingFormField } from '../../components/FocusingFormField';
 import { SettingRow } from '../../components/SettingRow';
-import { FormField } from '../../components/TextField';
 import { nameRule } from '../../utils/validation';
 import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
 
@@ -33,16 +33,18 @@ export function BusinessProfileScreen() {
 
   return (
     <MerchantFormScreen title={t('profile.title')} form={form}>
-      <FormField
+      <FocusingFormField
         form={form}
         name="name"
         label={t('profile.name')}
+        icon="storefront-outline"
         autoCapitalize="words"
       />
-      <FormField
+      <FocusingFormField
         form={form}
         name="address"
         label={t('profile.address')}
+        placeholder={t('profile.addressPlaceholder')}
         autoComplete="street-address"
         multiline
       />

@@ -14,7 +14,7 @@ import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
 
 const validationSchema = yup.object({ defaultTaxPct: percentageRule });
 
-export function DefaultTaxScreen() {
+export function DefaultTaxScreen({ navigation }) {
   const { t } = useTranslation('settings');
   const { merchant } = useAccount();
   const form = useMerchantForm({
@@ -53,6 +53,7 @@ export function DefaultTaxScreen() {
           tone="gold"
           icon="information-outline"
           message={t('tax.needsTaxNumber')}
+          onPress={() => navigation.navigate('BusinessProfile')}
         />
       )}
     </MerchantFormScreen>

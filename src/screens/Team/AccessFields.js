@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../api/account';
 import { Caption, SectionLabel } from '../../components/AppText';
@@ -40,7 +41,7 @@ export function AccessFields({ form }) {
       </RowGroup>
       <SectionLabel role="heading">{t('stores.title')}</SectionLabel>
       {form.submitCount > 0 && form.errors.storeIds ? (
-        <Caption role="alert" color={colors.error}>
+        <Caption role="alert" color={colors.error} style={styles.error}>
           {form.errors.storeIds}
         </Caption>
       ) : null}
@@ -69,3 +70,7 @@ export function AccessFields({ form }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { marginHorizontal: 4, marginTop: -6 },
+});

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as yup from 'yup';
 
 import { useAccount } from '../../api/account';
 import { useInviteMember, useUpdateMember } from '../../api/team';
-import { Caption } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ScreenHeader } from '../../components/Header';
-import { OfflineNotice } from '../../components/OfflineNotice';
+import { FocusingFormField } from '../../components/FocusingFormField';
+import { HeaderStatus, ScreenHeader } from '../../components/Header';
+import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { FormField, inputKinds } from '../../components/TextField';
-import { showToast } from '../../components/Toast';
-import { colors } from '../../constants/colors';
+import { StatusPill } from '../../components/StatusPill';
+import { inputKinds } from '../../components/TextField';
+import { showToast, showValidationToast } from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import i18n from '../../i18n';
 import { emailRule, optionalNameRule } from '../../utils/validation';
 import { AccessFields } from './AccessFields';
@@ -32,7 +31,6 @@ const validationSchema = yup.object({
 export function MemberEditorScreen({ navigation, route }) {
   const { t } = useTranslation('team');
   const { stores } = useAccount();
-  const isOnline = useIsOnline();
   const member = route.params?.member;
   const inviteMember = useInviteMember();
   const updateMember = useUpdateMember(member?.id);
@@ -58,6 +56,16 @@ export function MemberEditorScreen({ navigation, route }) {
   });
   const allowLeaving = useDiscardGuard(form.dirty);
 
+  /** The stores are below the fold and cannot take the focus, so their error is also a toast. */
+  async function submitForm() {
+    form.submitForm();
+    const errors = await form.validateForm();
+    if (errors.storeIds && !errors.email) {
+      Keyboard.dismiss();
+      showValidationToast(errors.storeIds);
+    }
+  }
+
   function closeEditor() {
     allowLeaving();
     navigation.goBack();
@@ -67,15 +75,20 @@ export function MemberEditorScreen({ navigation, route }) {
     <Screen>
       <ScreenHeader title={member?.displayName ?? t('invite.title')}>
         {member && (
-          <Caption color={colors.textOnDark} isCentered>
+          <HeaderStatus
+            pill={
+              member.status === 'invited' && (
+                <StatusPill title={t('invited')} tone="warning" />
+              )
+            }
+          >
             {member.email}
-          </Caption>
+          </HeaderStatus>
         )}
       </ScreenHeader>
       <ScreenBody>
-        <OfflineNotice />
         {!member && (
-          <FormField
+          <FocusingFormField
             form={form}
             name="email"
             label={t('fields.email')}
@@ -86,7 +99,7 @@ export function MemberEditorScreen({ navigation, route }) {
             {...inputKinds.email}
           />
         )}
-        <FormField
+        <FocusingFormField
           form={form}
           name="name"
           label={t('fields.name')}
@@ -99,12 +112,11 @@ export function MemberEditorScreen({ navigation, route }) {
         {member && <MemberActions member={member} onRemoved={closeEditor} />}
       </ScreenBody>
       <ScreenFooter>
-        <Button
+        <OnlineButton
           icon={member ? undefined : 'send-outline'}
           title={t(member ? 'actions.save' : 'invite.send')}
-          disabled={!isOnline}
           isLoading={form.isSubmitting}
-          onPress={form.submitForm}
+          onPress={submitForm}
         />
       </ScreenFooter>
     </Screen>
