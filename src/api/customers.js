@@ -1,7 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient, uploadFile } from './client';
 import { usePagedQuery } from './pagedQuery';
+import { invalidateServerData } from './queryCache';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -70,10 +71,15 @@ async function importContacts(contacts, onProgress) {
 
 /** Imports `{file}`, a CSV file, or `{contacts}` of the device. `onProgress` receives 0 to 1. */
 export function useImportCustomers(onProgress) {
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ file, contacts }) =>
       file
         ? uploadFile('/customers/import', file, { onProgress })
         : importContacts(contacts, onProgress),
+    // An interrupted import may have added some of its rows.
+    onError: () => {
+      invalidateServerData(queryClient);
+    },
   });
 }

@@ -100,7 +100,7 @@ function CustomerPicker({ selectedId, requiresEmail, onSelect }) {
       <TextField
         label={t('search')}
         isLabelHidden
-        placeholder={t('search')}
+        placeholder={t('picker.search')}
         icon="magnify"
         autoCorrect={false}
         maxLength={MAX_NAME_LENGTH}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../api/account';
 import { useCustomer } from '../../api/customers';
@@ -10,13 +11,16 @@ import { HeroAmount } from '../../components/HeroAmount';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen, ScreenFooter } from '../../components/Screen';
+import { SkeletonBlock } from '../../components/Skeleton';
 import {
   MessageState,
   QueryFallbackScreen,
+  StaleDataBanner,
   getVisibleData,
 } from '../../components/StateViews';
 import { TransactionRow } from '../../components/TransactionRow';
 import { colors } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
 import { useDates } from '../../hooks/useDates';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinDetails } from '../../utils/bidi';
@@ -40,13 +44,31 @@ function LifetimePaid({ amountMinor, currency, paymentCount, lastPaidAt }) {
   );
 }
 
+function LifetimePaidFallback({ query }) {
+  const { t } = useTranslation('customers');
+  return query.isFetching ? (
+    <View style={styles.skeleton}>
+      <SkeletonBlock isOnDark width={180} height={44} />
+      <SkeletonBlock isOnDark width={120} />
+    </View>
+  ) : (
+    <Caption color={colors.textOnDark} isCentered>
+      {t('detail.lifetimePaidUnavailable')}
+    </Caption>
+  );
+}
+
+/** `params.listedCustomer`, a row of the list, shows until the customer `params.id` has loaded. */
 export function CustomerDetailScreen({ navigation, route }) {
   const { t } = useTranslation('customers');
   const { can } = useAccount();
   const customerQuery = useCustomer(route.params.id);
   const transactionsQuery = useTransactions({ customerId: route.params.id });
   useRefetchOnFocus(customerQuery.refetch);
-  const customer = getVisibleData(customerQuery);
+  const customer = getVisibleData({
+    data: customerQuery.data ?? route.params.listedCustomer,
+    error: customerQuery.error,
+  });
 
   if (!customer) {
     return (
@@ -65,11 +87,20 @@ export function CustomerDetailScreen({ navigation, route }) {
           />
         }
       >
-        <LifetimePaid {...customer.lifetimePaid} />
+        {customer.lifetimePaid ? (
+          <LifetimePaid {...customer.lifetimePaid} />
+        ) : (
+          <LifetimePaidFallback query={customerQuery} />
+        )}
       </ScreenHeader>
       <PagedList
         query={transactionsQuery}
-        header={<CustomerDetails customer={customer} />}
+        header={
+          <>
+            <StaleDataBanner query={customerQuery} />
+            <CustomerDetails customer={customer} />
+          </>
+        }
         getSectionTitle={() => t('tabs.Transactions')}
         renderRow={transaction => (
           // Without the payer, whom this screen already names, a row leads with what was paid for.
@@ -109,3 +140,7 @@ export function CustomerDetailScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center', gap: spacing.gap },
+});

@@ -48,7 +48,7 @@ export function CustomerDetails({ customer }) {
         <SettingRow
           icon="phone-outline"
           title={isolateLeftToRight(displayPhone)}
-          value={t('detail.call')}
+          hint={t('detail.call')}
           onPress={() => openOrCopy(`tel:${phone}`, phone)}
         />
       ) : null}
@@ -56,7 +56,7 @@ export function CustomerDetails({ customer }) {
         <SettingRow
           icon="email-outline"
           title={isolateLeftToRight(email)}
-          value={t('detail.email')}
+          hint={t('detail.email')}
           onPress={() =>
             openOrCopy(
               `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,

@@ -90,7 +90,10 @@ export function CustomersScreen({ navigation }) {
             customer={customer}
             hasChevron
             onPress={() =>
-              navigation.navigate('CustomerDetail', { id: customer.id })
+              navigation.navigate('CustomerDetail', {
+                id: customer.id,
+                listedCustomer: customer,
+              })
             }
           />
         )}

@@ -8,6 +8,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useMoney } from '../../hooks/useMoney';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinDetails } from '../../utils/bidi';
@@ -29,6 +30,7 @@ function Figure({ label, count, amount, variant, color }) {
 function TotalsCard() {
   const { t } = useTranslation('invoices');
   const { formatAmount, formatMoney } = useMoney();
+  const hasLargeText = useHasLargeText();
   const { data: totals, isError, refetch } = useInvoiceTotals();
   useRefetchOnFocus(refetch);
 
@@ -49,14 +51,14 @@ function TotalsCard() {
     outstanding.length > FULL_SIZE_CHARACTER_COUNT ? 'bodyStrong' : 'title';
   return (
     <Card style={styles.card}>
-      <View style={styles.figures}>
+      <View style={[styles.figures, hasLargeText && styles.wrapping]}>
         <Figure
           label={t('totals.outstanding')}
           variant={variant}
           count={totals.outstandingCount}
           amount={formatMoney(totals.outstandingMinor, totals.currency)}
         />
-        <View style={styles.divider} />
+        {!hasLargeText && <View style={styles.divider} />}
         <Figure
           label={t('totals.overdue')}
           variant={variant}
@@ -83,6 +85,7 @@ export function InvoiceTotals() {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.gap, gap: 4 },
   figures: { flexDirection: 'row', gap: spacing.gap },
+  wrapping: { flexWrap: 'wrap', rowGap: 4 },
   figure: { flexGrow: 1, flexShrink: 1 },
   divider: { width: 1, backgroundColor: colors.divider },
 });

@@ -21,7 +21,6 @@ export function MoneyStep({ form }) {
         <SettlementCurrencyRow form={form} />
       </RowGroup>
       <FxFeeNotice currencies={[settlementCurrency, localCurrency]} />
-      <TaxNumberField form={form} country={country} />
       <SectionLabel>{t('settings:tax.title')}</SectionLabel>
       <RowGroup>
         <OptionRow
@@ -37,6 +36,7 @@ export function MoneyStep({ form }) {
           onPress={() => form.setFieldValue('defaultTaxPct', '0')}
         />
       </RowGroup>
+      <TaxNumberField form={form} country={country} />
     </>
   );
 }

@@ -53,7 +53,7 @@ export function BusinessProfileScreen() {
         <SettingRow
           icon="map-marker-outline"
           title={t('profile.country')}
-          value={t(`countries.${merchant.country}`)}
+          hint={t(`countries.${merchant.country}`)}
         />
         <SettlementCurrencyRow form={form} isLocked={isCurrencyLocked} />
       </RowGroup>

@@ -187,7 +187,10 @@ test('customer import', async ({ page, openApp, owner, capture, t }) => {
 });
 
 test('customers without data', async ({ page, openApp, owner, capture, t }) => {
-  const layla = await owner.post('/customers', { name: 'Layla Haddad' });
+  const layla = await owner.post('/customers', {
+    name: 'Layla Haddad',
+    phone: '0501234567',
+  });
   const omar = await owner.post('/customers', { name: 'Omar Saleh' });
   await openApp(owner);
   await page.getByRole('tab', { name: t('tabs.Customers') }).waitFor();
@@ -195,7 +198,7 @@ test('customers without data', async ({ page, openApp, owner, capture, t }) => {
     { page, capture, t },
     {
       name: 'customers',
-      pathname: '/customers',
+      pathnames: ['/customers'],
       open: () => openTab(page, t('tabs.Customers')),
     },
   );
@@ -204,7 +207,7 @@ test('customers without data', async ({ page, openApp, owner, capture, t }) => {
     { page, capture, t },
     {
       name: 'customer',
-      pathname: `/customers/${layla.id}`,
+      pathnames: [`/customers/${layla.id}`, '/transactions'],
       open: () => getRow(page, layla.name).click(),
     },
   );
@@ -237,7 +240,7 @@ test('customer picker without data', async ({
     { page, capture, t },
     {
       name: 'customer-picker',
-      pathname: '/customers',
+      pathnames: ['/customers'],
       open: () => customerChip.click(),
     },
   );

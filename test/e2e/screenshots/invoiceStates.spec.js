@@ -71,7 +71,7 @@ test('invoice without data', async ({ page, openApp, owner, capture, t }) => {
     { page, capture, t },
     {
       name: 'invoice',
-      pathname: `/invoices/${draft.id}`,
+      pathnames: [`/invoices/${draft.id}`],
       open: () => openFirstInvoice(page, t),
     },
   );

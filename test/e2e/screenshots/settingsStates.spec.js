@@ -16,7 +16,7 @@ test('fees without data', async ({ page, owner, openApp, capture, t }) => {
     { page, capture, t },
     {
       name: 'settings-fees',
-      pathname: '/fees',
+      pathnames: ['/fees'],
       open: () => openMoreRow(page, t, t('settings:fees.title')),
     },
   );

@@ -106,7 +106,7 @@ test('team without data', async ({ page, openApp, owner, capture, t }) => {
     { page, capture, t },
     {
       name: 'team',
-      pathname: '/members',
+      pathnames: ['/members'],
       open: () => getRow(page, t('team:title')).click(),
     },
   );

@@ -3,13 +3,14 @@ const { urls } = require('./stack');
 
 /**
  * Captures `<name>-offline`, `<name>-loading` and `<name>-error` of the screen that `open` shows,
- * whose request to the API's `pathname` must not be cached yet. It then lets the screen load.
+ * whose requests to the API's `pathnames` must not be cached yet. It then presses Try again.
  */
 async function captureLoadStates(
   { page, capture, t },
-  { name, pathname, open },
+  { name, pathnames, open },
 ) {
-  const isTarget = url => url.href.split('?')[0] === urls.api + pathname;
+  const isTarget = url =>
+    url.origin === urls.api && pathnames.includes(url.pathname);
   let failRequests;
   const failure = new Promise(resolve => {
     failRequests = resolve;

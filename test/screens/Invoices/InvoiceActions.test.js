@@ -53,3 +53,15 @@ test('an invoice that was paid online does not offer Mark as unpaid', () => {
 
   expect(screen.queryByText('Mark as unpaid')).toBeNull();
 });
+
+test('a running series offers Stop series in the footer', () => {
+  renderFooter({
+    ...MARKED_INVOICE,
+    state: 'sent',
+    manualPaymentMethod: null,
+    recurrence: 'monthly',
+    nextIssueDate: '2027-02-10',
+  });
+
+  expect(screen.getByRole('button', { name: 'Stop series' })).toBeEnabled();
+});

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../../components/Banner';
+import { spacing } from '../../../constants/layout';
 import { useImportJob } from './useImportJob';
 
 const APPEARANCES = {
@@ -14,11 +16,17 @@ export function ImportBanner({ onPress }) {
   const { t } = useTranslation('customers');
   const { job } = useImportJob();
   return job ? (
-    <Banner
-      {...APPEARANCES[job.status]}
-      title={t(`job.${job.status}.title`)}
-      message={t(`job.${job.status}.message`)}
-      onPress={onPress}
-    />
+    <View style={styles.banner}>
+      <Banner
+        {...APPEARANCES[job.status]}
+        title={t(`job.${job.status}.title`)}
+        message={t(`job.${job.status}.message`)}
+        onPress={onPress}
+      />
+    </View>
   ) : null;
 }
+
+const styles = StyleSheet.create({
+  banner: { marginTop: spacing.smallGap, marginBottom: 4 },
+});

@@ -4,7 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
 import { CardList } from '../../../components/CardList';
 import { ScreenFooter } from '../../../components/Screen';
 import { SettingRow } from '../../../components/SettingRow';
@@ -59,13 +58,12 @@ export function ImportReport({ report, isFile, onRestart, onDone }) {
         }
         getSectionTitle={() => t('report.skippedTitle')}
         renderRow={({ rowNumber, name, reason }) => (
-          <ListRow
+          <SettingRow
             title={joinDetails(
               isFile && t('report.row', { number: rowNumber }),
               name,
             )}
-            subtitle={reason}
-            subtitleLineCount={4}
+            hint={reason}
           />
         )}
       />

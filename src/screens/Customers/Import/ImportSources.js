@@ -44,7 +44,7 @@ export function ImportSources({ error, onRetry, onPickContacts, onPickFile }) {
   const { t } = useTranslation('customers');
   const isOnline = useIsOnline();
   const rowProps = {
-    subtitleLineCount: 2,
+    subtitleLineCount: 3,
     hasChevron: true,
     disabled: !isOnline,
   };

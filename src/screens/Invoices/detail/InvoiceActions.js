@@ -23,7 +23,6 @@ export function InvoiceActionRows({ invoice }) {
     useInvoiceActions(invoice);
   const isDraft = invoice.state === 'draft';
   const isOpen = isPayable(invoice);
-  const isRunningSeries = Boolean(invoice.nextIssueDate);
   const isBlocked = !isOnline || isPending;
 
   const rows = [
@@ -43,9 +42,9 @@ export function InvoiceActionRows({ invoice }) {
       title: t('detail.duplicate'),
       onPress: () => duplicatePayable(invoice),
     },
-    (isOpen || isRunningSeries) && {
+    isOpen && {
       icon: 'cancel',
-      title: t(isRunningSeries ? 'series.stop' : 'detail.void'),
+      title: t('detail.void'),
       isDestructive: true,
       disabled: isBlocked,
       onPress: () => voidPayable(invoice),
@@ -97,7 +96,7 @@ function DraftFooter({ invoice }) {
 export function InvoiceFooter({ invoice }) {
   const { t } = useTranslation('invoices');
   const isOnline = useIsOnline();
-  const { duplicatePayable, sharePayable } = usePayableActions();
+  const { duplicatePayable, sharePayable, voidPayable } = usePayableActions();
   const { markUnpaid, isPending } = useInvoiceActions(invoice);
   const [isMarkingPaid, setIsMarkingPaid] = useState(false);
 
@@ -123,6 +122,14 @@ export function InvoiceFooter({ invoice }) {
         </ScreenFooter>
       ) : (
         <ScreenFooter>
+          {invoice.nextIssueDate && (
+            <Button
+              variant="secondary"
+              title={t('series.stop')}
+              disabled={!isOnline}
+              onPress={() => voidPayable(invoice)}
+            />
+          )}
           {invoice.manualPaymentMethod && (
             <Button
               variant="secondary"

@@ -63,7 +63,7 @@ export function useInvoiceActions(invoice) {
     const { number, amountMinor, currency } = invoice;
     const isConfirmed = await confirm({
       icon: 'undo-variant',
-      title: t('markUnpaid.title', { number }),
+      title: t('markUnpaid.title'),
       message: t('markUnpaid.message', {
         amount: formatMoney(amountMinor, currency),
       }),
