@@ -35,7 +35,7 @@ export function BreakdownRow({
 }) {
   return (
     <View accessible style={[styles.row, isTotal && styles.total]}>
-      <View style={styles.label}>
+      <View style={[styles.label, Boolean(hint) && styles.hintedLabel]}>
         <AppText
           variant={isTotal ? 'bodyStrong' : 'body'}
           color={isTotal ? colors.ink : colors.textSecondary}
@@ -50,7 +50,13 @@ export function BreakdownRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.gap,
+  },
   total: {
     marginTop: 2,
     paddingTop: spacing.gap,
@@ -58,6 +64,8 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   label: { flex: 1 },
+  // A value that would leave a hint less room wraps below it.
+  hintedLabel: { minWidth: 110 },
   value: { maxWidth: '65%', fontVariant: ['tabular-nums'] },
   totalValue: { maxWidth: '75%' },
 });

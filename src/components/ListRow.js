@@ -1,18 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors } from '../constants/colors';
+import { MAX_FONT_SCALE } from '../constants/fonts';
 import { spacing } from '../constants/layout';
 import { AppText, Caption } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Touchable } from './Touchable';
 
+// At the default text size, it fits a first name or a card such as "Mastercard 4444".
 const MIN_TEXT_WIDTH = 104;
 
 /** `end` follows the text, or wraps below it if the text would get less than MIN_TEXT_WIDTH. */
 function RowLine({ end, children }) {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.line}>
-      <View style={styles.text}>{children}</View>
+      <View style={[styles.text, { flexBasis }]}>{children}</View>
       {end}
     </View>
   );
@@ -88,5 +92,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.smallGap,
     rowGap: 2,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 1 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
 });

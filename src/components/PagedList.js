@@ -15,6 +15,7 @@ import { QueryFallback, StaleDataBanner, getVisibleData } from './StateViews';
  * @param {(item: object) => import('react').ReactNode} props.renderRow
  * @param {(item: object) => string} [props.getSectionTitle]
  * @param {import('react').ReactNode} props.empty Shown when the query succeeded with no items.
+ * @param {() => Promise} [props.onRefresh] Runs on pull to refresh and on a retry.
  */
 export function PagedList({
   query,
@@ -50,7 +51,7 @@ export function PagedList({
       empty={items ? empty : null}
       footer={
         <>
-          {!items && <QueryFallback query={query} />}
+          {!items && <QueryFallback query={query} onRetry={onRefresh} />}
           {query.isFetchingNextPage && <ActivityIndicator color={colors.ink} />}
         </>
       }

@@ -49,7 +49,7 @@ export function NoResultsState({ onClear }) {
     <MessageState
       icon="magnify"
       title={t('noResults.title')}
-      message={t('noResults.message')}
+      message={t(onClear ? 'noResults.message' : 'noResults.searchMessage')}
       actionLabel={t('actions.clear')}
       onAction={onClear}
     />
@@ -83,7 +83,11 @@ export function ErrorState({ title, onRetry, ...stateProps }) {
 }
 
 /** What to show for a `query` that has no data: offline, refused, failed or loading. */
-export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
+export function QueryFallback({
+  query,
+  skeleton = <SkeletonRows />,
+  onRetry = query.refetch,
+}) {
   const { t } = useTranslation();
   const { error } = query;
   if (query.isPaused) {
@@ -102,9 +106,7 @@ export function QueryFallback({ query, skeleton = <SkeletonRows /> }) {
       />
     );
   }
-  return (
-    <ErrorState message={getErrorMessage(error)} onRetry={query.refetch} />
-  );
+  return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
 }
 
 /** A whole pushed screen, for as long as its `query` has no data. */
@@ -163,7 +165,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.smallGap,
   },
-  compactState: { paddingVertical: spacing.smallGap },
+  compactState: { paddingVertical: 14 },
   halo: {
     marginBottom: spacing.smallGap,
     padding: 10,

@@ -21,7 +21,11 @@ function ToastBody({ type, text1, isVisible, hide }) {
     return null;
   }
   return (
-    <Pressable accessible={false} onPress={() => hide()} style={styles.toast}>
+    <Pressable
+      accessible={false}
+      onPress={() => hide()}
+      style={[styles.toast, type === 'error' && styles.error]}
+    >
       <Icon
         name={type === 'error' ? 'alert-circle' : 'check-circle'}
         color={tones[type].text}
@@ -103,5 +107,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
+  error: { borderWidth: 1, borderColor: colors.error },
   message: { flexShrink: 1 },
 });

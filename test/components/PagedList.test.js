@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../src/api/ApiError';
 import { AppText } from '../../src/components/AppText';
@@ -7,12 +7,13 @@ import { renderWithProviders } from '../support/renderWithProviders';
 
 jest.useFakeTimers();
 
-function renderList(query) {
+function renderList(query, listProps) {
   renderWithProviders(() => (
     <PagedList
       query={{ refetch: jest.fn(), ...query }}
       renderRow={item => <AppText>Row {item.id}</AppText>}
       empty={<AppText>Nothing yet</AppText>}
+      {...listProps}
     />
   ));
   act(() => jest.advanceTimersByTime(200));
@@ -23,6 +24,15 @@ test('a failed request shows its reason instead of the empty state', () => {
 
   expect(screen.getByText('That took too long.')).toBeOnTheScreen();
   expect(screen.queryByText('Nothing yet')).toBeNull();
+});
+
+test('a retry refreshes everything that pull to refresh does', () => {
+  const onRefresh = jest.fn();
+  renderList({ error: new ApiError({ message: 'No signal.' }) }, { onRefresh });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(onRefresh).toHaveBeenCalledTimes(1);
 });
 
 test('cached rows are hidden once the server refuses the list', () => {

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { FormField, inputKinds } from '../../components/TextField';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import {
   detectCardBrand,
   formatCardNumber,
@@ -32,6 +33,21 @@ function isNumberComplete(number) {
   const usualLength = detectCardBrand(number) === 'amex' ? 15 : 16;
   return (
     extractDigits(number).length >= usualLength && isValidCardNumber(number)
+  );
+}
+
+/** With large text the number needs the field's whole width; AcceptedCards still marks the brand. */
+function BrandMark({ brand }) {
+  const { t } = useTranslation();
+  if (useHasLargeText()) {
+    return null;
+  }
+  return brand ? (
+    <AppText variant="label" color={colors.goldOnLight}>
+      {t(`cardBrands.${brand}`)}
+    </AppText>
+  ) : (
+    <Icon name="credit-card-outline" color={colors.goldOnLight} />
   );
 }
 
@@ -78,15 +94,7 @@ export function CardFields({ form }) {
       <FormField
         {...buildFieldProps('number')}
         placeholder={NUMBER_PLACEHOLDER}
-        trailing={
-          brand ? (
-            <AppText variant="label" color={colors.goldOnLight}>
-              {t(`cardBrands.${brand}`)}
-            </AppText>
-          ) : (
-            <Icon name="credit-card-outline" color={colors.goldOnLight} />
-          )
-        }
+        trailing={<BrandMark brand={brand} />}
         onChangeText={changeNumber}
       />
       <View style={styles.row}>

@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,
-    backgroundColor: colors.page,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
   },
   fill: { flex: 1 },
 });

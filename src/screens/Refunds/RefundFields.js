@@ -52,6 +52,12 @@ export function RefundFields({ form, transaction }) {
         />
       )}
       <SectionLabel>{t('reason')}</SectionLabel>
+      {/* Above the chips, whose last row can be off screen. */}
+      {form.submitCount > 0 && form.errors.reason ? (
+        <Caption role="alert" color={colors.error}>
+          {form.errors.reason}
+        </Caption>
+      ) : null}
       <ChipGroup
         options={REASONS.map(value => ({
           value,
@@ -60,11 +66,6 @@ export function RefundFields({ form, transaction }) {
         value={reason}
         onChange={value => form.setFieldValue('reason', value)}
       />
-      {form.submitCount > 0 && form.errors.reason ? (
-        <Caption role="alert" color={colors.error}>
-          {form.errors.reason}
-        </Caption>
-      ) : null}
     </>
   );
 }

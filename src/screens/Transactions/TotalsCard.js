@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.gap,
+    rowGap: 6,
   },
   figure: { alignItems: 'flex-start' },
   notice: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,4 +1,9 @@
-const { CARDS, createOwner } = require('../support/api');
+const {
+  CARDS,
+  createKeyedCharge,
+  createOwner,
+  setProcessorStatus,
+} = require('../support/api');
 const { getButton, getVisibleText, readPhone } = require('../support/app');
 const {
   chooseMethod,
@@ -10,8 +15,10 @@ const {
   startCharge,
   submitCard,
   typeAmount,
+  waitForQuote,
 } = require('../support/charge');
 const { payOnPage } = require('../support/checkout');
+const { requestUnknownRecords } = require('../support/failures');
 const { expect, test } = require('../support/fixtures');
 
 async function listTransactions(user) {
@@ -169,4 +176,69 @@ test('a restart after a dropped response ends in one payment', async ({
 
   await expect(getStatusHeading(page, t, 'paid')).toBeVisible();
   expect(await listTransactions(owner)).toMatchObject([{ state: 'succeeded' }]);
+});
+
+test('the methods stay in place while the fees load', async ({
+  page,
+  openApp,
+  t,
+}) => {
+  await openApp(await createOwner({ country: 'SA' }));
+  let releaseQuote;
+  const release = new Promise(resolve => (releaseQuote = resolve));
+  await page.route('**/quotes', route => release.then(() => route.continue()));
+  await typeAmount(page, t, '100');
+  const sheet = await openMethodSheet(page, t);
+  await expect(sheet.getByRole('progressbar')).toBeVisible();
+  const { height } = await sheet.boundingBox();
+
+  releaseQuote();
+  await waitForQuote(page);
+
+  expect((await sheet.boundingBox()).height).toBeCloseTo(height, 0);
+});
+
+test('a charge refused for account setup leads to the setup instead of a retry', async ({
+  page,
+  openApp,
+  owner,
+  t,
+}) => {
+  await openApp(owner);
+  await startCharge(page, t, '9', 'keyed');
+  await setProcessorStatus(owner, 'restricted');
+
+  await submitCard(page, t, CARDS.visa);
+
+  await expect(getStatusHeading(page, t, 'refused')).toBeVisible();
+  await expect(getButton(page, /Finish account setup/)).toBeVisible();
+  await expect(getButton(page, 'Try again')).toBeHidden();
+});
+
+test('an unavailable result leads to Transactions', async ({
+  page,
+  openApp,
+  owner,
+  t,
+}) => {
+  await openApp(owner);
+  await requestUnknownRecords(page, '**/charges/*');
+  await startCharge(page, t, '9', 'qr');
+
+  await getButton(page, 'Open Transactions').click();
+
+  await expect(getVisibleText(page, 'No transactions yet')).toBeVisible();
+});
+
+test("today's total opens the sales summary", async ({
+  page,
+  openApp,
+  owner,
+}) => {
+  await createKeyedCharge(owner);
+  await openApp(owner);
+
+  await getButton(page, /Today.*AED 100\.00/).click();
+
+  await expect(getVisibleText(page, 'Included in gross')).toBeVisible();
 });

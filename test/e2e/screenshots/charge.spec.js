@@ -62,6 +62,8 @@ test('keypad and methods', async ({ page, openApp, owner, capture, t }) => {
   await closeTopView(page, t);
 
   await getButton(page, t('charge:note.title')).click();
+  // Filling a field of a sheet that is still opening would scroll its container.
+  await page.waitForTimeout(400);
   await getField(page, t('charge:note.title')).fill('Wedding bouquet');
   await capture('charge-note');
   await getButton(page, t('actions.done')).click();

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../../src/api/ApiError';
 import { apiClient } from '../../../src/api/client';
+import { TransactionRow } from '../../../src/components/TransactionRow';
 import { TransactionDetailScreen } from '../../../src/screens/Transactions/TransactionDetailScreen';
 import { TransactionsScreen } from '../../../src/screens/Transactions/TransactionsScreen';
 import {
@@ -85,4 +86,14 @@ test.each([
   await renderDetail({ transaction });
 
   expect(screen.getByText(expected)).toBeVisible();
+});
+
+test("a row does not truncate the card's last 4 digits", () => {
+  const card = { cardBrand: 'mastercard', last4: '4444', title: '' };
+
+  renderWithProviders(() => (
+    <TransactionRow transaction={{ ...TRANSACTION, ...card }} />
+  ));
+
+  expect(screen.getByText(/Mastercard 4444/)).not.toHaveProp('numberOfLines');
 });

@@ -67,7 +67,7 @@ export function MethodSheet({ draft, isOpen, onClose, onSelect }) {
       onClose={onClose}
       title={t('methodSheet.title')}
       headerEnd={
-        <AppText variant="tabTitle">
+        <AppText variant="tabTitle" maxFontSizeMultiplier={1}>
           {formatMoney(draft.totalMinor, draft.currency)}
         </AppText>
       }
