@@ -1,12 +1,10 @@
 """The SQLAlchemy session, the model base class and the locking primitives.
 
 Both databases behave as READ COMMITTED: a read takes no lock and sees the latest commit.
-On SQLite the driver emits BEGIN IMMEDIATE before the first write of a transaction, so writers
-queue on the busy timeout. To decide a race, call `lock_row` first and check afterwards.
-Savepoints do not start that transaction; use `build_insert` with ON CONFLICT instead.
+To decide a race, call `lock_row` first and check afterwards. On SQLite that takes the lock on the
+whole database, and a savepoint does not; use `build_insert` with ON CONFLICT instead of one.
 """
 
-import sqlite3
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -26,19 +24,17 @@ from sqlalchemy import (
     MetaData,
     Text,
     bindparam,
-    event,
+    select,
     text,
-    update,
 )
 from sqlalchemy.dialects import postgresql, sqlite
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Mapped, mapped_column
 
 from wasla.clock import get_utc_now
 from wasla.column_types import DecimalText, UtcDateTime
+from wasla.sqlite_connections import init_sqlite_engine
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
-# Below the app's 15 s request timeout, so that the client receives the error response.
-SQLITE_BUSY_TIMEOUT_MS = 10_000
 
 
 class Base(DeclarativeBase):
@@ -91,6 +87,11 @@ def build_partial_index(
     return Index(name, *columns, unique=unique, sqlite_where=condition, postgresql_where=condition)
 
 
+def guard_updates(column: Mapped[Any]) -> dict[str, Any]:
+    """Mapper arguments: a flush raises StaleDataError if `column` has changed since the load."""
+    return {"version_id_col": column, "version_id_generator": False}
+
+
 # Without expiry, reading an attribute after a commit opens no new transaction.
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
@@ -105,26 +106,17 @@ def init_database(app: Flask) -> None:
     db.init_app(app)
     with app.app_context():
         if is_sqlite():
-            event.listen(db.engine, "connect", configure_sqlite_connection)
-
-
-def configure_sqlite_connection(connection: sqlite3.Connection, _record: Any) -> None:
-    connection.isolation_level = "IMMEDIATE"
-    connection.execute(f"PRAGMA busy_timeout = {SQLITE_BUSY_TIMEOUT_MS}")
-    connection.execute("PRAGMA journal_mode = WAL")
-    connection.execute("PRAGMA synchronous = FULL")
-    connection.execute("PRAGMA foreign_keys = ON")
+            init_sqlite_engine(db.engine)
 
 
 @cache
 def build_lock_statement(model: type[Entity]) -> Executable:
     """Cached per model, because building a statement takes longer than running it."""
     return (
-        update(model)
+        select(model)
         .where(model.id == bindparam("row_id"))
-        .values(created_at=model.created_at)
-        .returning(model)
-        .execution_options(populate_existing=True, synchronize_session=False)
+        .with_for_update(of=model, key_share=True)
+        .execution_options(populate_existing=True, locks_rows=True)
     )
 
 
