@@ -6,6 +6,7 @@ from typing import Any
 from flask import Flask, request
 from marshmallow import Schema, fields
 from sqlalchemy.exc import NoResultFound
+from sqlalchemy.orm.exc import ObjectDeletedError
 from werkzeug.exceptions import HTTPException
 
 from wasla.gateway.interface import GatewayRejectedError, GatewayUnavailableError
@@ -143,8 +144,9 @@ def render_gateway_rejection(error: GatewayRejectedError) -> ErrorResponse:
 
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
-    # `lock_row` raises this when a concurrent request has deleted the row.
-    app.register_error_handler(NoResultFound, lambda _error: render_api_error(NotFoundError()))
+    # `lock_row`, and a reload after a rollback, raise these for a concurrently deleted row.
+    for error_type in (NoResultFound, ObjectDeletedError):
+        app.register_error_handler(error_type, lambda _error: render_api_error(NotFoundError()))
     app.register_error_handler(HTTPException, render_http_error)
     app.register_error_handler(GatewayUnavailableError, render_gateway_unavailable)
     app.register_error_handler(GatewayRejectedError, render_gateway_rejection)

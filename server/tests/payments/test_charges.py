@@ -156,6 +156,16 @@ def test_charge_is_refused_while_the_account_is_restricted(client, owner, sandbo
     assert (response.status_code, response.json["code"]) == (403, "processor_not_enabled")
 
 
+def test_repeated_request_returns_its_charge_after_the_account_is_restricted(
+    client, owner, sandbox
+):
+    charge = client.post_with_key("/charges", QR_CHARGE, "key").json
+    sandbox.set_account_status(owner.merchant.processor_account_id, "restricted")
+    sandbox.deliver_webhooks()
+
+    assert client.post_with_key("/charges", QR_CHARGE, "key").json["id"] == charge["id"]
+
+
 def test_staff_cannot_charge_for_another_store(owner):
     own_store, other_store = create_store(owner.merchant), create_store(owner.merchant)
     staff_client = create_client(create_member(owner.merchant, Role.STAFF, [own_store]))

@@ -11,7 +11,7 @@ from wasla.charges.methods import ChargeMethod
 from wasla.clock import get_utc_now
 from wasla.customers.queries import resolve_customer
 from wasla.database import db, lock_row
-from wasla.errors import ConflictError, NotFoundError
+from wasla.errors import ApiError, ConflictError, NotFoundError
 from wasla.i18n import _
 from wasla.idempotency import IdempotentRequest, find_replayed_row
 from wasla.merchants.onboarding import require_payments_enabled
@@ -70,26 +70,36 @@ def build_charge(member: Member, body: dict[str, Any], request: IdempotentReques
     return charge
 
 
-def create_charge(member: Member, body: dict[str, Any], request: IdempotentRequest) -> ChargeStatus:
-    """Create a charge from a loaded ChargeCreateSchema, and pay it if `body` has a card."""
-    if charge := find_replayed_row(Charge, member.merchant_id, request):
-        return replay_charge(member, charge, request)
-
+def insert_charge(member: Member, body: dict[str, Any], request: IdempotentRequest) -> ChargeStatus:
+    """Commit the charge, with its note and its pending transaction if `body` has them."""
     require_payments_enabled(member.merchant)
     charge = build_charge(member, body, request)
     db.session.add(charge)
     transaction = None
+    if not body["method"].is_paid_on_page:
+        transaction = attempts.add_attempt(charge, build_attempt_details(body), request)
+    if body["note"]:
+        db.session.flush()
+        add_note(member, body["note"], charge.id)
+    db.session.commit()
+    return ChargeStatus(charge, transaction)
+
+
+def create_charge(member: Member, body: dict[str, Any], request: IdempotentRequest) -> ChargeStatus:
+    """Create a charge from a loaded ChargeCreateSchema, and pay it if `body` has a card."""
     try:
-        if not body["method"].is_paid_on_page:
-            transaction = attempts.add_attempt(charge, build_attempt_details(body), request)
-        if body["note"]:
-            db.session.flush()
-            add_note(member, body["note"], charge.id)
-        db.session.commit()
-    except IntegrityError as error:  # A concurrent request with the same key committed first.
+        status = insert_charge(member, body, request)
+    except (ApiError, IntegrityError) as error:
+        # A repeated key fails the unique index, or a check whose answer has changed since.
         db.session.rollback()
-        raise attempts.build_in_progress_error() from error
-    return ChargeStatus(charge, attempts.submit_attempt(transaction) if transaction else None)
+        if charge := find_replayed_row(Charge, member.merchant_id, request):
+            return replay_charge(member, charge, request)
+        if isinstance(error, IntegrityError):  # A retry gets the specific refusal.
+            raise attempts.build_in_progress_error() from error
+        raise
+    if status.transaction:
+        attempts.submit_attempt(status.transaction)
+    return status
 
 
 def replay_charge(member: Member, charge: Charge, request: IdempotentRequest) -> ChargeStatus:

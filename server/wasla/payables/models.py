@@ -12,7 +12,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wasla.clock import get_utc_now
 from wasla.customers.models import Customer
-from wasla.database import Entity, build_partial_index
+from wasla.database import Entity, build_partial_index, guard_updates
 from wasla.idempotency import IdempotentEntity, build_idempotency_index
 from wasla.merchants.models import Merchant, Store
 from wasla.money.totals import DiscountType
@@ -82,7 +82,6 @@ class Payable(IdempotentEntity, Searchable):
             "ix_payables_customer_id", "customer_id", where="customer_id IS NOT NULL"
         ),
     )
-    __mapper_args__ = {"polymorphic_on": "type", "with_polymorphic": "*"}
 
     type: Mapped[PayableType]
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
@@ -91,7 +90,7 @@ class Payable(IdempotentEntity, Searchable):
         ForeignKey("customers.id", ondelete="SET NULL")
     )
     token: Mapped[str] = mapped_column(unique=True, default=lambda: secrets.token_urlsafe(16))
-    state: Mapped[PayableState]
+    state: Mapped[PayableState] = mapped_column()
     # Whether it appears in Links & Invoices. A charge appears once it is shared as a link.
     is_listed: Mapped[bool] = mapped_column(default=True)
     title: Mapped[str] = mapped_column(default="")
@@ -125,6 +124,8 @@ class Payable(IdempotentEntity, Searchable):
     items: Mapped[list[LineItem]] = relationship(
         order_by=LineItem.position, cascade="all, delete-orphan", passive_deletes=True
     )
+
+    __mapper_args__ = {"polymorphic_on": "type", "with_polymorphic": "*", **guard_updates(state)}
 
     @property
     def url(self) -> str:

@@ -112,6 +112,7 @@ def add_attempt(
         merchant_id=payable.merchant_id,
         store_id=payable.store_id,
         member_id=payable.created_by,
+        merchant=payable.merchant,
         customer=customer,
         source=payable,
         source_type=payable.type,
@@ -140,11 +141,13 @@ def add_attempt(
     db.session.add(transaction)
     db.session.flush()
     # The insert has waited for any change of the settlement currency, and blocks a later one.
-    transaction.settlement_currency = (
+    settlement_currency = (
         db.session.connection()
         .execute(SELECT_SETTLEMENT_CURRENCY, {"merchant_id": payable.merchant_id})
         .scalar_one()
     )
+    if settlement_currency != transaction.settlement_currency:
+        transaction.settlement_currency = settlement_currency
     return transaction
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import JSON, CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from wasla.customers.models import Customer
-from wasla.database import build_partial_index
+from wasla.database import build_partial_index, guard_updates
 from wasla.idempotency import IdempotentEntity, build_idempotency_index
 from wasla.merchants.models import Merchant, Store
 from wasla.money.arithmetic import divide_half_up
@@ -137,6 +137,8 @@ class Transaction(IdempotentEntity, Searchable):
     member: Mapped[Member] = relationship(viewonly=True)
     customer: Mapped[Customer | None] = relationship()
     source: Mapped[Payable] = relationship()
+
+    __mapper_args__ = guard_updates(state)
 
     @property
     def is_live(self) -> bool:

@@ -3,6 +3,8 @@
 import logging
 from datetime import timedelta
 
+from sqlalchemy.orm.exc import StaleDataError
+
 from wasla.clock import get_utc_now
 from wasla.database import db, lock_row
 from wasla.gateway.interface import BalanceData, Payment, PaymentStatus
@@ -31,10 +33,17 @@ def apply_payment_result(payment: Payment) -> None:
         )
         return
 
-    # Every writer locks the payable before its transaction, which rules out deadlocks.
-    source = transaction.source
-    lock_row(source)
-    lock_row(transaction)
+    try:
+        record_result(transaction, payment)
+    except StaleDataError:  # A concurrent request changed the state of either row.
+        db.session.rollback()
+        lock_row(transaction.source)
+        lock_row(transaction)
+        record_result(transaction, payment)
+
+
+def record_result(transaction: Transaction, payment: Payment) -> None:
+    """Needs no lock: it decides by the states of `transaction` and its source, both guarded."""
     if payment.status is PaymentStatus.SUCCEEDED and not transaction.is_captured:
         record_processor_details(transaction, payment)
         record_capture(transaction, payment)
@@ -81,6 +90,7 @@ def record_capture(transaction: Transaction, payment: Payment) -> None:
     if source.single_use and not transaction.is_duplicate:
         source.state = PayableState.PAID
         source.paid_at = now
+    db.session.flush()  # Locks the source, then the transaction, before a receiver locks any row.
     payment_captured.send(transaction)
 
 
