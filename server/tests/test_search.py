@@ -6,6 +6,7 @@ from wasla import search
 from wasla.customers.models import Customer
 from wasla.database import db
 from wasla.notes.service import add_note
+from wasla.payables.models import Payable
 from wasla.search import build_search_text, match_search
 
 
@@ -37,6 +38,14 @@ def test_query_has_no_wildcards_or_operators(owner, query):
     create_customer(owner, "Layla Haddad")
 
     assert find_ids(Customer, query) == []
+
+
+@pytest.mark.parametrize("letter", ["p", "b", "ع"])
+def test_one_letter_finds_the_first_last_or_middle_word(owner, letter):
+    link = create_link(owner, title="plan عادي b")
+    create_link(owner, title="tulips arab")
+
+    assert find_ids(Payable, letter) == [link.id]
 
 
 def test_edited_row_is_found_by_its_new_text_only(owner):

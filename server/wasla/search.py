@@ -54,14 +54,21 @@ def match_word(model: type[Searchable], word: str) -> ColumnElement[bool]:
 
 
 def find_candidate_row_ids(table_name: str, words: list[str]) -> list[int] | None:
-    """Return the SQLite rows that have every trigram of `words`, or None if that is no filter."""
-    trigrams = {word[index : index + 3] for word in words for index in range(len(word) - 2)}
-    if not trigrams:
+    """Return SQLite row ids that include every match of `words`, or None if that is no filter."""
+    if not words:
         return None
-    row_ids = db.session.scalars(
-        text(f"SELECT rowid FROM {table_name}_search(:expression) LIMIT {MAX_CANDIDATE_COUNT}"),
-        {"expression": " ".join('"' + trigram.replace('"', '""') + '"' for trigram in trigrams)},
-    ).all()
+    trigrams = {word[index : index + 3] for word in words for index in range(len(word) - 2)}
+    if trigrams:
+        query = f"SELECT rowid FROM {table_name}_search(:terms)"
+        terms = " ".join('"' + trigram.replace('"', '""') + '"' for trigram in trigrams)
+    else:  # Each word is a space and one letter, which is a prefix of trigrams.
+        query = (
+            f"SELECT doc FROM {table_name}_search_terms "
+            "WHERE term >= :terms AND term <= :terms || char(0x10FFFF)"
+        )
+        terms = words[0]
+    statement = text(f"{query} LIMIT {MAX_CANDIDATE_COUNT}")
+    row_ids = db.session.scalars(statement, {"terms": terms}).all()
     return list(row_ids) if len(row_ids) < MAX_CANDIDATE_COUNT else None
 
 
