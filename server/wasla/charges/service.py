@@ -58,6 +58,7 @@ def build_charge(member: Member, body: dict[str, Any], request: IdempotentReques
         created_by=member.id,
         customer=customer,
         merchant=member.merchant,
+        items=[],
         state=PayableState.ACTIVE,
         title="",
         single_use=True,

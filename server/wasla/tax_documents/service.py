@@ -1,10 +1,12 @@
 """Issuing numbered documents. Each function works in the caller's transaction."""
 
 from decimal import Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID, uuid4
 
 import msgspec
+from sqlalchemy import Engine, Executable
 
 from wasla.clock import get_utc_now
 from wasla.database import build_insert, db
@@ -26,15 +28,23 @@ NUMBER_PREFIXES = {
 }
 
 
-def allocate_number(merchant_id: UUID, kind: DocumentKind) -> str:
-    """The counter's row stays locked until commit, so numbers have no gap and no repeat."""
-    value = db.session.scalar(
+@cache
+def build_counter_statement(_engine: Engine) -> Executable:
+    """Cached per engine, because building it takes longer than running it."""
+    return (
         build_insert(DocumentCounter)
-        .values(merchant_id=merchant_id, kind=kind, value=1)
         .on_conflict_do_update(
             index_elements=["merchant_id", "kind"], set_={"value": DocumentCounter.value + 1}
         )
         .returning(DocumentCounter.value)
+    )
+
+
+def allocate_number(merchant_id: UUID, kind: DocumentKind) -> str:
+    """The counter's row stays locked until commit, so numbers have no gap and no repeat."""
+    db.session.flush()  # The counter is last in the lock order.
+    value = db.session.connection().scalar(
+        build_counter_statement(db.engine), {"merchant_id": merchant_id, "kind": kind, "value": 1}
     )
     return f"{NUMBER_PREFIXES[kind]}-{value:04}"
 
