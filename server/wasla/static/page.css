@@ -61,7 +61,8 @@ img.logo {
   font-weight: 400;
 }
 .amount {
-  font-size: 2.375rem;
+  /* Larger text settings would break a long figure across lines. */
+  font-size: min(2.375rem, 10.5vw, 44px);
   font-weight: 600;
   line-height: 1.2;
 }

@@ -40,7 +40,7 @@
     {% if payable.tips_enabled %}{{ render_tip_fields() }}{% endif %}
     {% if payable.shipping_required %}{{ render_shipping_fields() }}{% endif %}
     <div class="stack" id="wallets">
-      <div class="columns">
+      <div class="wallet-buttons">
         {% for wallet, wallet_name in wallet_names.items() %}
         <button class="button wallet" type="button" value="{{ wallet }}" disabled>{{ render_icon("wallet") }}<span lang="en">{{ wallet_name }}</span></button>
         {% endfor %}

@@ -84,7 +84,15 @@
 .tip-total:empty {
   display: none;
 }
+.wallet-buttons {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 10px;
+}
 .button.wallet {
+  flex: 1;
+  width: auto;
+  white-space: nowrap;
   padding-inline: 8px;
   background: #000;
   color: #fff;
