@@ -4,6 +4,7 @@ The database is SQLite, or a temporary database on the server that TEST_DATABASE
 """
 
 import os
+from collections import Counter
 
 import flask_migrate
 import pytest
@@ -29,6 +30,15 @@ from wasla.rates.service import refresh_rates
 
 settings.register_profile("seeded", derandomize=True, database=None, deadline=None)
 settings.load_profile("seeded")
+
+
+def pytest_collection_modifyitems(items):
+    """pytest-xdist silently runs only one of the tests that share an id."""
+    repeated_ids = [
+        name for name, count in Counter(item.nodeid for item in items).items() if count > 1
+    ]
+    if repeated_ids:
+        raise pytest.UsageError(f"Test ids are not unique: {repeated_ids}")
 
 
 @pytest.fixture(scope="session")

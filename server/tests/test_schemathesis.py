@@ -4,7 +4,8 @@ from pathlib import Path
 
 import pytest
 import schemathesis
-from hypothesis import HealthCheck, settings
+from hypothesis import HealthCheck, given, settings, strategies
+from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import (
     content_type_conformance,
@@ -23,8 +24,7 @@ CHECKS = [
 ]
 
 schema = schemathesis.openapi.from_path(Path(__file__).parent.parent / "openapi.json")
-schema.config.seed = 1
-schema.config.phases.update(phases=["fuzzing"])
+OPERATIONS = {result.ok().label: result.ok() for result in schema.get_all_operations()}
 
 
 @pytest.fixture
@@ -49,9 +49,13 @@ def record_ids(client, owner, sandbox):
     }
 
 
-@schema.parametrize()
+# `schema.parametrize` gives every operation one test id, of which pytest-xdist runs one.
+@pytest.mark.parametrize("label", OPERATIONS)
 @settings(max_examples=20, suppress_health_check=list(HealthCheck))
-def test_operation_conforms_to_its_schema(case, environment, owner, record_ids):
+@given(data=strategies.data())
+def test_operation_conforms_to_its_schema(environment, owner, record_ids, label, data):
+    mode = data.draw(strategies.sampled_from(GenerationMode))
+    case = data.draw(OPERATIONS[label].as_strategy(mode))
     for name in (case.path_parameters or {}).keys() & record_ids.keys():
         case.path_parameters[name] = str(record_ids[name])
     headers = {"Authorization": f"Bearer {encode_access_token(owner.user_id)}"}

@@ -1,11 +1,11 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
 BROWSER_HEADERS = {"Accept": "text/html,application/xhtml+xml,application/xml;q=0.9,*/*;q=0.8"}
 
 
-@pytest.mark.parametrize("path", ["/", "/p/cut/short", "/d/cut", f"/p/x/attachments/{uuid4()}"])
+@pytest.mark.parametrize("path", ["/", "/p/cut/short", "/d/cut", f"/p/x/attachments/{UUID(int=0)}"])
 def test_browser_gets_a_page_for_a_broken_link(anonymous_client, path):
     response = anonymous_client.get(path, headers=BROWSER_HEADERS)
 
