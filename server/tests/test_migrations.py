@@ -12,12 +12,10 @@ from wasla.search import is_model_object, match_search
 FIRST_RELEASED_REVISION = "0002"
 
 
-@pytest.fixture
-def released_schema(app):
+def migrate_from_first_release():
+    """Put the stored rows in the first release's schema and index format, then upgrade."""
     db.session.commit()
     flask_migrate.downgrade(revision=FIRST_RELEASED_REVISION)
-    yield
-    db.session.rollback()
     flask_migrate.upgrade()
 
 
@@ -37,20 +35,20 @@ def test_migrations_produce_the_models_schema(app):
     assert compare_metadata(context, db.metadata) == []
 
 
-def test_upgrade_keeps_every_row_of_the_first_release(released_schema, owner, sandbox):
+def test_upgrade_keeps_every_row_of_the_first_release(owner, sandbox):
     create_transaction(sandbox, owner, customer=create_customer(owner))
     expected_rows = read_all_rows()
 
-    flask_migrate.upgrade()
+    migrate_from_first_release()
 
     assert read_all_rows() == expected_rows
 
 
 @pytest.mark.parametrize("query", ["layla", "h"])
-def test_upgrade_indexes_the_text_of_the_first_release(released_schema, owner, query):
+def test_upgrade_indexes_the_text_of_the_first_release(owner, query):
     customer = create_customer(owner, "Layla H", None)
 
-    flask_migrate.upgrade()
+    migrate_from_first_release()
 
     assert db.session.scalars(select(Customer).where(match_search(Customer, query))).all() == [
         customer

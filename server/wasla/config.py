@@ -57,6 +57,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USE_SSL": smtp_security == "tls",
         "MAIL_DEFAULT_SENDER": environment["MAIL_FROM"],
         "TRUSTED_PROXY_COUNT": int(environment["TRUSTED_PROXY_COUNT"]),
+        "RATELIMIT_ENABLED": True,
         # Instances share rate limits through the broker's Redis. While it is down, each process
         # counts by itself, so that sign-in and payments continue.
         "RATELIMIT_STORAGE_URI": broker_url if broker_url.startswith("redis") else "memory://",

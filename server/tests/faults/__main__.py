@@ -49,7 +49,7 @@ def run_on_database(name, server_url, arguments):
     sales = plan_sales(arguments.payment_count, arguments.seed)
     with (
         create_database(directory, server_url) as database_url,
-        ProductionStack(directory, database_url, api_count=2) as stack,
+        ProductionStack(directory, database_url, api_count=2, TRUSTED_PROXY_COUNT="1") as stack,
     ):
         stack.start()
         authorization = build_lasting_authorization(stack, stack.create_owner())

@@ -49,10 +49,9 @@ def plan_sales(count, seed):
 
 
 class RetryingClient:
-    def __init__(self, stack, sale, authorization=None):
+    def __init__(self, stack, sale, headers):
         self.api_urls = stack.api_urls
         self.sale = sale
-        headers = {"Authorization": authorization} if authorization else {}
         self.http = httpx.Client(transport=transport, headers=headers, timeout=15)
 
     def send_once(self, method, path, body, key, api_index):
@@ -118,7 +117,9 @@ def take_link_payment(stack, merchant, sale):
     path = httpx.URL(link["url"]).path
 
     def pay_as_payer(payer_index):
-        payer = RetryingClient(stack, sale)
+        # Its own address, in the range for documentation, keeps it under the attempt limit.
+        address = f"2001:db8::{sale.amount_minor % 0x10000:x}:{payer_index}"
+        payer = RetryingClient(stack, sale, {"X-Forwarded-For": address})
         payer.send("GET", path)
         body = {
             "paymentToken": stack.sandbox.create_token(),
@@ -147,7 +148,7 @@ def refund_twice(merchant, sale):
 
 
 def run_sale(stack, authorization, sale):
-    merchant = RetryingClient(stack, sale, authorization)
+    merchant = RetryingClient(stack, sale, {"Authorization": authorization})
     if sale.kind == "abandoned":  # The phone sends once and never comes back.
         merchant.send_once("POST", "/charges", build_charge_body(stack, sale), str(uuid4()), 0)
         return

@@ -1,70 +1,54 @@
-"""The limits against card testing.
+"""The limits against card testing. The database counts them, so a result by webhook counts too."""
 
-An attempt counts from its start until it succeeds, because a payer who abandons a 3-D Secure
-challenge never fetches its failure.
-"""
-
-from contextlib import suppress
+import hmac
 from datetime import timedelta
 
-from flask import Response, request
-from flask_limiter import RateLimitExceeded
+from flask import current_app
+from sqlalchemy import ColumnElement, func, or_, select
 
-from wasla.checkout.cookies import read_payer
-from wasla.checkout.queries import count_unsuccessful_attempts, has_attempt_with_key
 from wasla.clock import get_utc_now
+from wasla.database import db
 from wasla.errors import RateLimitedError
-from wasla.limits import limiter
 from wasla.payables.models import Payable
-from wasla.payables.queries import find_payable_by_token
-from wasla.payments.models import LIVE_STATES, Transaction, TransactionState
+from wasla.payments.models import Transaction, TransactionState
 
-WINDOW_MINUTES = 10
-WINDOW = timedelta(minutes=WINDOW_MINUTES)
+WINDOW = timedelta(minutes=10)
+MAX_ATTEMPTS_PER_ADDRESS = 10
 MAX_ATTEMPTS_PER_PAYABLE = 30
-ADDRESS_LIMIT = f"10 per {WINDOW_MINUTES} minutes"
-ADDRESS_SCOPE = "payment-failures"
-RELEASE_LIMIT = f"1 per {WINDOW_MINUTES} minutes"
-RELEASE_SCOPE = "payment-releases"
+# A younger open challenge is not held against its link, which many people may be paying at once.
+ABANDONMENT_AGE = timedelta(minutes=3)
 
 
-def get_path_argument(name: str) -> str:
-    return str((request.view_args or {})[name])
+def hash_address(address: str) -> str:
+    """Keyed, because every IPv4 address can be tried against a plain hash."""
+    key = current_app.config["SECRET_KEY"].encode()
+    return hmac.new(key, address.encode(), "sha256").hexdigest()
 
 
-def is_replay() -> bool:
-    """A repeated request charges nothing new, and must learn its outcome even past a limit."""
-    payable, payer = find_payable_by_token(get_path_argument("token")), read_payer()
-    key = request.headers.get("Idempotency-Key", "")
-    if payable is None or payer is None or not key.isprintable():
-        return False
-    return has_attempt_with_key(payable, payer.key_prefix + key)
+def count_uncaptured_attempts(*conditions: ColumnElement[bool]) -> int:
+    statement = select(func.count()).where(
+        Transaction.created_at > get_utc_now() - WINDOW,
+        Transaction.captured_at.is_(None),
+        *conditions,
+    )
+    return db.session.scalars(statement).one()
 
 
-def reports_unsuccessful_attempt(response: Response) -> bool:
-    return (response.json or {}).get("state") in (TransactionState.FAILED, *LIVE_STATES)
-
-
-limit_attempts_per_address = limiter.shared_limit(
-    ADDRESS_LIMIT, ADDRESS_SCOPE, deduct_when=reports_unsuccessful_attempt, exempt_when=is_replay
-)
-
-
-def release_successful_attempt(attempt: Transaction) -> None:
-    """Subtract `attempt`, which the request's path names, from the address's count, once."""
-    if not attempt.is_captured or attempt.created_at <= get_utc_now() - WINDOW:
+def enforce_address_limit(address_hash: str) -> None:
+    if not current_app.config["RATELIMIT_ENABLED"]:
         return
-    with (
-        suppress(RateLimitExceeded),
-        limiter.shared_limit(
-            RELEASE_LIMIT, RELEASE_SCOPE, key_func=lambda: get_path_argument("attempt_id")
-        ),
-        limiter.shared_limit(ADDRESS_LIMIT, ADDRESS_SCOPE, cost=-1),
-    ):
-        pass
+    attempt_count = count_uncaptured_attempts(Transaction.payer_address_hash == address_hash)
+    if attempt_count >= MAX_ATTEMPTS_PER_ADDRESS:
+        raise RateLimitedError
 
 
 def enforce_payable_limit(payable: Payable) -> None:
-    """Counted in the database, so that it covers results that arrive by webhook."""
-    if count_unsuccessful_attempts(payable, get_utc_now() - WINDOW) >= MAX_ATTEMPTS_PER_PAYABLE:
+    is_failed_or_abandoned = or_(
+        Transaction.state == TransactionState.FAILED,
+        Transaction.created_at <= get_utc_now() - ABANDONMENT_AGE,
+    )
+    attempt_count = count_uncaptured_attempts(
+        Transaction.source_id == payable.id, is_failed_or_abandoned
+    )
+    if attempt_count >= MAX_ATTEMPTS_PER_PAYABLE:
         raise RateLimitedError

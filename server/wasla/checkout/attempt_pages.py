@@ -9,7 +9,6 @@ from werkzeug import Response as BaseResponse
 
 from wasla.blueprints import ArgumentsParser
 from wasla.checkout import service
-from wasla.checkout.attempt_limits import limit_attempts_per_address, release_successful_attempt
 from wasla.checkout.cookies import read_payer
 from wasla.checkout.panels import is_preview
 from wasla.checkout.rendering import render_public_page
@@ -46,11 +45,6 @@ def fetch_own_attempt(token: str, attempt_id: UUID) -> Transaction:
     return attempt
 
 
-def report_outcome(attempt: Transaction) -> Any:
-    release_successful_attempt(attempt)
-    return AttemptSchema().dump(attempt)
-
-
 @blueprint.post("/opened")
 def mark_opened(token: str) -> Response:
     service.mark_opened(fetch_payable_by_token(token))
@@ -68,7 +62,6 @@ def get_tip_quote(token: str) -> Any:
 
 
 @blueprint.post("/attempts")
-@limit_attempts_per_address
 def start_attempt(token: str) -> Any:
     payable, payer = fetch_payable_by_token(token), read_payer()
     if payer is None:
@@ -81,12 +74,12 @@ def start_attempt(token: str) -> Any:
 
 @blueprint.post("/attempts/<uuid:attempt_id>/refresh")
 def refresh_attempt(token: str, attempt_id: UUID) -> Any:
-    return report_outcome(service.refresh_attempt(fetch_own_attempt(token, attempt_id)))
+    return AttemptSchema().dump(service.refresh_attempt(fetch_own_attempt(token, attempt_id)))
 
 
 @blueprint.post("/attempts/<uuid:attempt_id>/cancel")
 def cancel_attempt(token: str, attempt_id: UUID) -> Any:
-    return report_outcome(attempts.cancel_attempt(fetch_own_attempt(token, attempt_id)))
+    return AttemptSchema().dump(attempts.cancel_attempt(fetch_own_attempt(token, attempt_id)))
 
 
 @blueprint.get("/attempts/<uuid:attempt_id>/return")

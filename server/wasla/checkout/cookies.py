@@ -6,6 +6,7 @@ from uuid import UUID
 
 from flask import Response, request
 
+from wasla.checkout.attempt_limits import hash_address
 from wasla.checkout.payers import ATTEMPT_VISIBILITY, Payer
 from wasla.payables.models import Payable
 
@@ -17,7 +18,11 @@ def read_payer() -> Payer | None:
     if not secret:
         return None
     digest = hashlib.sha256(secret.encode()).hexdigest()[:32]
-    return Payer(f"payer:{digest}:", request.args.get("after", type=UUID))
+    return Payer(
+        key_prefix=f"payer:{digest}:",
+        address_hash=hash_address(request.remote_addr or ""),
+        acknowledged_attempt_id=request.args.get("after", type=UUID),
+    )
 
 
 def set_payer_cookie(response: Response, payable: Payable) -> None:

@@ -18,6 +18,7 @@ ATTEMPT_VISIBILITY = timedelta(days=1)
 @dataclass(frozen=True)
 class Payer:
     key_prefix: str
+    address_hash: str
     # A successful attempt after which the payer chose "Make another payment".
     acknowledged_attempt_id: UUID | None
 

@@ -1,6 +1,4 @@
-from datetime import datetime
-
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from wasla.checkout.payers import ATTEMPT_VISIBILITY, Payer
 from wasla.clock import get_utc_now
@@ -24,19 +22,3 @@ def find_current_attempt(payable: Payable, payer: Payer) -> Transaction | None:
     if attempt and attempt.is_captured and attempt.id == payer.acknowledged_attempt_id:
         return None
     return attempt
-
-
-def has_attempt_with_key(payable: Payable, idempotency_key: str) -> bool:
-    statement = select(Transaction.id).filter_by(
-        merchant_id=payable.merchant_id, idempotency_key=idempotency_key
-    )
-    return db.session.scalar(statement) is not None
-
-
-def count_unsuccessful_attempts(payable: Payable, since: datetime) -> int:
-    statement = select(func.count()).where(
-        Transaction.source_id == payable.id,
-        Transaction.created_at > since,
-        Transaction.captured_at.is_(None),
-    )
-    return db.session.scalars(statement).one()

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from wasla.checkout.attempt_limits import enforce_payable_limit
+from wasla.checkout.attempt_limits import enforce_address_limit, enforce_payable_limit
 from wasla.checkout.payers import Payer
 from wasla.checkout.queries import find_current_attempt
 from wasla.checkout.schemas import ShippingAddressSchema
@@ -35,7 +35,9 @@ def choose_method(payable: Payable, *, is_wallet: bool) -> PaymentMethod:
     return PaymentMethod.QR if is_qr_charge else PaymentMethod.LINK
 
 
-def build_attempt_details(payable: Payable, body: dict[str, Any]) -> attempts.AttemptDetails:
+def build_attempt_details(
+    payable: Payable, payer: Payer, body: dict[str, Any]
+) -> attempts.AttemptDetails:
     shipping_address = None
     if payable.shipping_required and body["shipping_address"]:
         address = ShippingAddressSchema().dump(body["shipping_address"])
@@ -46,6 +48,7 @@ def build_attempt_details(payable: Payable, body: dict[str, Any]) -> attempts.At
         tip_minor=body["tip_minor"],
         payer_name=body["name"],
         payer_email=body["email"],
+        payer_address_hash=payer.address_hash,
         shipping_address=shipping_address,
         displayed_total=(body["displayed_amount_minor"], body["displayed_currency"]),
     )
@@ -73,8 +76,9 @@ def start_attempt(
     lock_row(payable)
     if find_replayed_row(Transaction, payable.merchant_id, request) is None:
         require_current_page(payable, payer, body)
+        enforce_address_limit(payer.address_hash)
         enforce_payable_limit(payable)
-    return attempts.pay_payable(payable, build_attempt_details(payable, body), request)
+    return attempts.pay_payable(payable, build_attempt_details(payable, payer, body), request)
 
 
 def refresh_attempt(attempt: Transaction) -> Transaction:

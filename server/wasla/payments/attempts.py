@@ -49,6 +49,7 @@ class AttemptDetails:
     tip_minor: int = 0
     payer_name: str | None = None
     payer_email: str | None = None
+    payer_address_hash: str | None = None
     shipping_address: dict[str, str] | None = None
     # The payable's total and currency as the payer saw them; another value refuses the attempt.
     displayed_total: tuple[int, str] | None = None
@@ -132,6 +133,7 @@ def add_attempt(
         payer_name=payer_name,
         payer_email=payer_email,
         payer_language=get_language(),
+        payer_address_hash=details.payer_address_hash,
         shipping_address=details.shipping_address,
         payment_token=details.payment_token,
         submitting_until=submitting_until,

@@ -59,6 +59,12 @@ class Transaction(IdempotentEntity, Searchable):
             where="customer_id IS NOT NULL",
         ),
         build_partial_index(
+            "ix_transactions_payer_address_hash",
+            "payer_address_hash",
+            "created_at",
+            where="payer_address_hash IS NOT NULL AND captured_at IS NULL",
+        ),
+        build_partial_index(
             "ix_transactions_reconcile_at", "reconcile_at", where="reconcile_at IS NOT NULL"
         ),
     )
@@ -117,6 +123,8 @@ class Transaction(IdempotentEntity, Searchable):
     payer_name: Mapped[str | None]
     payer_email: Mapped[str | None]
     payer_language: Mapped[str]
+    # A keyed hash of the network address of a payer on the public page.
+    payer_address_hash: Mapped[str | None]
     shipping_address: Mapped[dict[str, str] | None] = mapped_column(JSON(none_as_null=True))
     card_brand: Mapped[str | None]
     last4: Mapped[str | None]
