@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,6 @@ import { TransactionRow } from '../../components/TransactionRow';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { useDates } from '../../hooks/useDates';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { joinDetails } from '../../utils/bidi';
 import { CustomerDetails } from './CustomerDetails';
 
@@ -64,7 +64,13 @@ export function CustomerDetailScreen({ navigation, route }) {
   const { can } = useAccount();
   const customerQuery = useCustomer(route.params.id);
   const transactionsQuery = useTransactions({ customerId: route.params.id });
-  useRefetchOnFocus(customerQuery.refetch);
+  const refetchCustomer = customerQuery.refetch;
+  const refetchTransactions = transactionsQuery.refetch;
+  const refetchAll = useCallback(
+    options =>
+      Promise.all([refetchCustomer(options), refetchTransactions(options)]),
+    [refetchCustomer, refetchTransactions],
+  );
   const customer = getVisibleData({
     data: customerQuery.data ?? route.params.listedCustomer,
     error: customerQuery.error,
@@ -94,10 +100,12 @@ export function CustomerDetailScreen({ navigation, route }) {
         )}
       </ScreenHeader>
       <PagedList
-        query={transactionsQuery}
+        query={{ ...transactionsQuery, refetch: refetchAll }}
         header={
           <>
-            <StaleDataBanner query={customerQuery} />
+            {!transactionsQuery.isError && (
+              <StaleDataBanner query={customerQuery} />
+            )}
             <CustomerDetails customer={customer} />
           </>
         }
@@ -115,9 +123,6 @@ export function CustomerDetailScreen({ navigation, route }) {
             title={t('detail.noPayments')}
             message={t('detail.noPaymentsMessage')}
           />
-        }
-        onRefresh={() =>
-          Promise.all([customerQuery.refetch(), transactionsQuery.refetch()])
         }
       />
       <ScreenFooter>

@@ -7,7 +7,11 @@ import { useCreateMerchant } from '../../api/merchant';
 import { Button } from '../../components/Button';
 import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { getErrorMessage, showToast } from '../../components/Toast';
+import {
+  getErrorMessage,
+  showErrorToast,
+  showToast,
+} from '../../components/Toast';
 import { COUNTRIES } from '../../constants/countries';
 import { useApiForm } from '../../hooks/useApiForm';
 import { nameRule, optionalNameRule } from '../../utils/validation';
@@ -43,7 +47,10 @@ export function OnboardingScreen() {
         setStep('money');
         return;
       }
-      const { logoError } = await createMerchant.mutateAsync(values);
+      const { logoError } = await createMerchant.mutateAsync(values, {
+        // The message below the last field may be under the footer.
+        onError: error => error.fields && showErrorToast(error),
+      });
       if (logoError) {
         const reason = getErrorMessage(logoError);
         showToast(t('logoFailed', { reason }), 'error');

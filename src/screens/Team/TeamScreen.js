@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount, useMe } from '../../api/account';
 import { useMembers } from '../../api/team';
-import { Caption, SectionLabel } from '../../components/AppText';
+import { SectionLabel } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ScreenHeader } from '../../components/Header';
@@ -44,7 +45,11 @@ export function TeamScreen({ navigation }) {
               <SectionLabel role="heading">{t('members')}</SectionLabel>
               <RowGroup>{members.map(renderMember)}</RowGroup>
               {members.length === 1 && (
-                <Caption isCentered>{t('alone')}</Caption>
+                <Banner
+                  tone="gold"
+                  icon="account-group-outline"
+                  message={t('alone')}
+                />
               )}
               {query.hasNextPage && <ShowMoreButton query={query} />}
               <StoreList />

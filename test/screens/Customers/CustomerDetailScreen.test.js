@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../../src/api/ApiError';
 import { apiClient } from '../../../src/api/client';
@@ -37,4 +37,19 @@ test('a listed customer whom the server no longer has is hidden', async () => {
   await screen.findByText("This isn't available");
 
   expect(screen.queryByText('Layla Haddad')).toBeNull();
+});
+
+test('Try again loads the lifetime total with the transactions', async () => {
+  renderWithError({ code: 'network', message: 'No connection.' });
+  const retryButton = await screen.findByText('Try again');
+  const lifetimePaid = { amountMinor: 25200, currency: 'AED', paymentCount: 0 };
+  apiClient.get.mockImplementation(async url =>
+    url === '/transactions'
+      ? { items: [] }
+      : { ...LISTED_CUSTOMER, lifetimePaid },
+  );
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText(/252\.00/)).toBeOnTheScreen();
 });

@@ -10,11 +10,7 @@ import { HeaderBar, HeaderSurface } from '../../../components/Header';
 import { Screen, ScreenBody, ScreenFooter } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { OptionRow } from '../../../components/SettingRow';
-import {
-  MessageState,
-  NoResultsState,
-  QueryFallback,
-} from '../../../components/StateViews';
+import { MessageState, QueryFallback } from '../../../components/StateViews';
 import { radii } from '../../../constants/layout';
 import { useAdapters } from '../../../hooks/useAdapters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -60,7 +56,15 @@ function ContactList({ contacts, search, onClearSearch, onSubmit }) {
             </View>
           )
         }
-        empty={<NoResultsState onClear={onClearSearch} />}
+        empty={
+          <MessageState
+            icon="magnify"
+            title={t('noResults.title')}
+            message={t('contacts.noMatches')}
+            actionLabel={t('actions.clear')}
+            onAction={onClearSearch}
+          />
+        }
         renderRow={contact => (
           <OptionRow
             isMultiple

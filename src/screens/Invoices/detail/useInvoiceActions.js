@@ -62,7 +62,7 @@ export function useInvoiceActions(invoice) {
   async function markUnpaid() {
     const { number, amountMinor, currency } = invoice;
     const isConfirmed = await confirm({
-      icon: 'undo-variant',
+      icon: 'arrow-u-left-top',
       title: t('markUnpaid.title'),
       message: t('markUnpaid.message', {
         amount: formatMoney(amountMinor, currency),
