@@ -9,8 +9,9 @@ import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import {
   getErrorMessage,
-  showErrorToast,
+  hideValidationToast,
   showToast,
+  showValidationToast,
 } from '../../components/Toast';
 import { COUNTRIES } from '../../constants/countries';
 import { useApiForm } from '../../hooks/useApiForm';
@@ -49,7 +50,7 @@ export function OnboardingScreen() {
       }
       const { logoError } = await createMerchant.mutateAsync(values, {
         // The message below the last field may be under the footer.
-        onError: error => error.fields && showErrorToast(error),
+        onError: error => error.fields && showValidationToast(error.message),
       });
       if (logoError) {
         const reason = getErrorMessage(logoError);
@@ -57,6 +58,8 @@ export function OnboardingScreen() {
       }
     },
   });
+
+  useEffect(() => hideValidationToast, [form.values]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener(

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import * as yup from 'yup';
@@ -10,7 +11,11 @@ import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { StatusPill } from '../../components/StatusPill';
 import { inputKinds } from '../../components/TextField';
-import { showToast, showValidationToast } from '../../components/Toast';
+import {
+  hideValidationToast,
+  showToast,
+  showValidationToast,
+} from '../../components/Toast';
 import { useApiForm } from '../../hooks/useApiForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import i18n from '../../i18n';
@@ -55,6 +60,7 @@ export function MemberEditorScreen({ navigation, route }) {
     },
   });
   const allowLeaving = useDiscardGuard(form.dirty);
+  useEffect(() => hideValidationToast, [form.values]);
 
   /** The stores are below the fold and cannot take the focus, so their error is also a toast. */
   async function submitForm() {
