@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 14,
   },
-  footer: { gap: spacing.smallGap },
+  footer: { marginTop: 4, gap: spacing.smallGap },
   message: {
     paddingHorizontal: spacing.gutter,
     alignItems: 'center',

@@ -131,7 +131,11 @@ function PresentedSheet({
           onAccessibilityEscape={() => modalRef.current.dismiss()}
           style={[
             styles.content,
-            { paddingBottom: footer ? footerHeight : paddingBottom },
+            {
+              paddingBottom: footer
+                ? footerHeight + spacing.gap
+                : paddingBottom,
+            },
           ]}
         >
           <View style={styles.header}>
@@ -250,6 +254,8 @@ const styles = StyleSheet.create({
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
     backgroundColor: colors.page,
   },
 });

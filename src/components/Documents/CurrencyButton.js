@@ -31,7 +31,7 @@ export function CurrencyButton({ form }) {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <AppText variant="bodyMedium">{currency}</AppText>
+        <AppText variant="bodyMedium">{getCurrency(currency).label}</AppText>
         <Icon name="chevron-down" size={18} />
       </Touchable>
       <CurrencySheet

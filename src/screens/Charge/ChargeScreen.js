@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.gap,
     gap: spacing.smallGap,
   },
-  compactBody: { paddingVertical: 6, gap: 6 },
+  compactBody: { paddingVertical: spacing.smallGap, gap: 6 },
   footer: { paddingHorizontal: spacing.gutter, gap: 4 },
 });

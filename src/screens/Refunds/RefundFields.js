@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Caption, SectionLabel } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
@@ -51,13 +52,15 @@ export function RefundFields({ form, transaction }) {
           {...inputKinds.decimal}
         />
       )}
-      <SectionLabel>{t('reason')}</SectionLabel>
-      {/* Above the chips, whose last row can be off screen. */}
-      {form.submitCount > 0 && form.errors.reason ? (
-        <Caption role="alert" color={colors.error}>
-          {form.errors.reason}
-        </Caption>
-      ) : null}
+      {/* The error is above the chips, whose last row can be off screen. */}
+      <View style={styles.reasonHeading}>
+        <SectionLabel>{t('reason')}</SectionLabel>
+        {form.submitCount > 0 && form.errors.reason ? (
+          <Caption role="alert" color={colors.error}>
+            {form.errors.reason}
+          </Caption>
+        ) : null}
+      </View>
       <ChipGroup
         options={REASONS.map(value => ({
           value,
@@ -69,3 +72,12 @@ export function RefundFields({ form, transaction }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reasonHeading: {
+    marginBottom: -6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});

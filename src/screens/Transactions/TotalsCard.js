@@ -49,7 +49,7 @@ function Figures({ totals }) {
   );
 }
 
-function TotalsFallback({ query }) {
+function TotalsFallback({ query, hasRetry }) {
   const { t } = useTranslation('transactions');
   if (query.isPaused) {
     return <Notice icon="cloud-off-outline" message={t('totals.offline')} />;
@@ -58,11 +58,13 @@ function TotalsFallback({ query }) {
     return (
       <>
         <Notice icon="alert-circle-outline" message={t('totals.failed')} />
-        <Button
-          variant="onDark"
-          title={t('actions.retry')}
-          onPress={query.refetch}
-        />
+        {hasRetry && (
+          <Button
+            variant="onDark"
+            title={t('actions.retry')}
+            onPress={query.refetch}
+          />
+        )}
       </>
     );
   }
@@ -80,7 +82,7 @@ function TotalsFallback({ query }) {
 }
 
 /** The net of the filter, with the figures that add up to it. `params` are the query's. */
-export function TotalsCard({ query, params, range, onPressRange }) {
+export function TotalsCard({ query, params, range, hasRetry, onPressRange }) {
   const { t } = useTranslation('transactions');
   const today = useDates().getToday();
   const totals = query.data;
@@ -105,7 +107,7 @@ export function TotalsCard({ query, params, range, onPressRange }) {
           )}
         </View>
       </View>
-      {!totals && <TotalsFallback query={query} />}
+      {!totals && <TotalsFallback query={query} hasRetry={hasRetry} />}
       {totals?.days.length > 0 && (
         <DailyChart
           totals={totals}

@@ -101,7 +101,12 @@ export function TransactionsScreen() {
       {!isSearching && (
         <View style={styles.fullWidth}>
           <TransactionsHeader {...headerProps}>
-            <TotalsCard params={params} {...totalsProps} />
+            <TotalsCard
+              params={params}
+              // A failed list has its own button, which also reloads the totals.
+              hasRetry={!transactions.isLoadingError}
+              {...totalsProps}
+            />
           </TransactionsHeader>
         </View>
       )}

@@ -25,6 +25,7 @@ const {
 const { payOnPage } = require('../support/checkout');
 const { requestUnknownRecords } = require('../support/failures');
 const { expect, test } = require('../support/fixtures');
+const { fillSheetField } = require('../support/links');
 
 const LONG_NAME = 'Al Noor International Flowers, Gifts and Event Decorations';
 
@@ -62,9 +63,7 @@ test('keypad and methods', async ({ page, openApp, owner, capture, t }) => {
   await closeTopView(page, t);
 
   await getButton(page, t('charge:note.title')).click();
-  // Filling a field of a sheet that is still opening would scroll its container.
-  await page.waitForTimeout(400);
-  await getField(page, t('charge:note.title')).fill('Wedding bouquet');
+  await fillSheetField(page, t('charge:note.title'), 'Wedding bouquet');
   await capture('charge-note');
   await getButton(page, t('actions.done')).click();
   await getButton(page, t('breakdown.tip')).click();

@@ -1,15 +1,11 @@
 const { CARDS, setProcessorStatus } = require('../support/api');
-const {
-  getButton,
-  getField,
-  getVisibleText,
-  openTab,
-} = require('../support/app');
+const { getButton, getVisibleText, openTab } = require('../support/app');
 const { createLink, payOnPage } = require('../support/checkout');
 const { test } = require('../support/fixtures');
 const {
   addItem,
   fillBouquetLink,
+  fillSheetField,
   getRow,
   getSheet,
   goOffline,
@@ -102,7 +98,7 @@ test('link editor', async ({ page, openApp, owner, capture, t, language }) => {
   await getVisibleText(page, t('links:detail.noPayments')).waitFor();
   await capture('link-detail');
   await getButton(page, t('notes:add')).click();
-  await getField(page, t('notes:field')).fill(samples.note);
+  await fillSheetField(page, t('notes:field'), samples.note);
   await capture('note-add');
   await submitSheet(page, t('notes:save'));
   const voidRow = getRow(page, t('links:void.link.confirm'));

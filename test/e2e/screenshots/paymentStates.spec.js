@@ -40,7 +40,7 @@ test('failed transaction loads', async ({
   await captureFailedLoad(fixtures, 'transactions', '/transactions**', () =>
     openTab(page, t('tabs.Transactions')),
   );
-  await getButton(page, t('actions.retry')).last().click();
+  await getButton(page, t('actions.retry')).click();
 
   const openTransaction = () => getButton(page, /100\.00/).click();
   await captureFailedLoad(

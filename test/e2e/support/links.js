@@ -5,6 +5,7 @@ const { getButton, getField, openTab, simulatePhone } = require('./app');
 const { urls } = require('./stack');
 
 const SWIPE_DISTANCE = 240;
+const SHEET_OPENING_MS = 400;
 
 function getRow(page, title) {
   return page.getByRole('button', { name: title }).filter({ visible: true });
@@ -12,6 +13,12 @@ function getRow(page, title) {
 
 function getSheet(page) {
   return page.getByRole('dialog');
+}
+
+/** Waits for the sheet to stop moving first, because Playwright would scroll its container. */
+async function fillSheetField(page, name, text) {
+  await page.waitForTimeout(SHEET_OPENING_MS);
+  await getField(getSheet(page), name).fill(text);
 }
 
 /** Presses a button that closes the open sheet, and waits until the sheet is gone. */
@@ -83,6 +90,7 @@ async function goOnline(page) {
 module.exports = {
   addItem,
   fillBouquetLink,
+  fillSheetField,
   getRow,
   getSheet,
   goOffline,

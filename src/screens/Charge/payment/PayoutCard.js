@@ -20,7 +20,7 @@ function OwnerPayoutRow(rowProps) {
         {...rowProps}
         subtitle={t('result.addBankAccount')}
         hasChevron
-        onPress={() => navigation.navigate('BankAccount')}
+        onPress={() => navigation.navigate('BankAccountEditor')}
       />
     );
   }

@@ -56,7 +56,11 @@ export function ResultLayout({
           ) : null}
         </View>
       </HeaderSurface>
-      <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+      <ScrollView
+        contentContainerStyle={[styles.body, isCompact && styles.compactBody]}
+      >
+        {children}
+      </ScrollView>
       <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
     </Screen>
   );
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
   tallSummary: { paddingTop: 20, paddingBottom: spacing.gap },
   tallSymbol: { marginBottom: spacing.gap },
   body: { padding: spacing.gutter, gap: spacing.gap },
+  compactBody: { paddingVertical: spacing.smallGap, gap: spacing.smallGap },
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.smallGap,
