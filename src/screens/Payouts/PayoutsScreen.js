@@ -33,6 +33,9 @@ function NextPayout({ query }) {
   const dates = useDates();
   const { formatMoney } = useMoney();
   const summary = getVisibleData(query);
+  if (query.error?.status === 403) {
+    return null;
+  }
   if (!summary) {
     return query.isFetching ? (
       <SkeletonBlock width={180} height={40} isOnDark />

@@ -34,7 +34,9 @@ export function ListToolbar({ filters, params, hasRows, onChangeFilters }) {
       <Chip
         icon="chart-box-outline"
         title={t('summary.title')}
-        onPress={() => navigation.navigate('TransactionSummary')}
+        onPress={() =>
+          navigation.navigate('TransactionSummary', { range: filters.range })
+        }
       />
       {hasRows && (
         <Chip

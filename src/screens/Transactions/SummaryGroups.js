@@ -6,7 +6,11 @@ import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { spacing } from '../../constants/layout';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useMoney } from '../../hooks/useMoney';
+
+// Three columns of longer figures do not fit a 360-point screen.
+const THREE_COLUMN_CHARACTER_COUNT = 9;
 
 function GroupRow({ group, currency, isStore }) {
   const { t } = useTranslation('transactions');
@@ -18,6 +22,10 @@ function GroupRow({ group, currency, isStore }) {
     ['summary.tips', group.tipMinor],
     ['summary.vat', group.taxMinor],
   ];
+  const hasTwoColumns =
+    useHasLargeText() ||
+    formatAmount(group.grossMinor, currency).length >
+      THREE_COLUMN_CHARACTER_COUNT;
   return (
     <View accessible>
       <ListRow
@@ -30,7 +38,10 @@ function GroupRow({ group, currency, isStore }) {
       />
       <View style={styles.figures}>
         {figures.map(([labelKey, amountMinor]) => (
-          <View key={labelKey} style={styles.figure}>
+          <View
+            key={labelKey}
+            style={[styles.figure, hasTwoColumns && styles.wideFigure]}
+          >
             <Caption>{t(labelKey)}</Caption>
             <AppText variant="bodyMedium">
               {formatAmount(amountMinor, currency)}
@@ -72,7 +83,8 @@ const styles = StyleSheet.create({
   },
   figure: {
     minWidth: '33%',
-    paddingEnd: spacing.gutter,
+    paddingEnd: spacing.smallGap,
     alignItems: 'flex-start',
   },
+  wideFigure: { minWidth: '50%' },
 });

@@ -101,11 +101,13 @@ function SummaryContent({ summary }) {
   );
 }
 
-/** Closing the day: totals with tips and VAT, by store and by member. */
-export function SummaryScreen() {
+/** Closing the day: totals with tips and VAT, by store and by member. The `range` param replaces today. */
+export function SummaryScreen({ route }) {
   const { t } = useTranslation('transactions');
   const dates = useDates();
-  const [range, setRange] = useState({ preset: 'today' });
+  const [range, setRange] = useState(
+    route.params?.range ?? { preset: 'today' },
+  );
   const [isRangeSheetOpen, setIsRangeSheetOpen] = useState(false);
   const params = resolveRange(range, dates);
   const query = useSummary(params);

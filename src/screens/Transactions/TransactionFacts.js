@@ -49,7 +49,7 @@ export function PayerCard({ transaction }) {
         icon={payer ? undefined : METHOD_ICONS[method]}
         leading={payer && <Avatar name={payer} />}
         title={payer ?? t('detail.unknownPayer')}
-        titleLineCount={2}
+        titleLineCount={0}
         subtitle={joinDetails(
           describeCard(transaction),
           t(wallet ? [`wallets.${wallet}`, methodKey] : methodKey),

@@ -130,3 +130,21 @@ test('a receipt reaches the inbox and can be shared as a link', async ({
   const receiptPage = await page.request.get(share.message.match(/http\S+/)[0]);
   expect(await receiptPage.text()).toContain('100.00');
 });
+
+test('the sales summary opens on the dates chosen in the list', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  await createKeyedCharge(owner);
+  await openApp(owner);
+  await openTab(page, 'Transactions');
+  await getButton(page, /7 days/).click();
+  await getButton(page, 'Yesterday').click();
+
+  await getButton(page, 'Sales summary').click();
+
+  await expect(
+    getVisibleText(page, 'No payments on these dates'),
+  ).toBeVisible();
+});
