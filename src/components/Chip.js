@@ -20,6 +20,7 @@ export function Chip({
   hasMenu = false,
   isSelected = false,
   isOnDark = false,
+  isDense = false,
   style,
   ...touchableProps
 }) {
@@ -32,7 +33,13 @@ export function Chip({
       style={[styles.target, style]}
       {...touchableProps}
     >
-      <View style={[styles.chip, { backgroundColor, borderColor }]}>
+      <View
+        style={[
+          styles.chip,
+          isDense && styles.dense,
+          { backgroundColor, borderColor },
+        ]}
+      >
         {icon && <Icon name={icon} size={17} color={color} />}
         <AppText
           variant="chip"
@@ -78,6 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 5,
   },
+  dense: { paddingHorizontal: 9 },
   title: { flexShrink: 1 },
   group: {
     flexDirection: 'row',

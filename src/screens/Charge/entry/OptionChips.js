@@ -5,14 +5,14 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { CustomerSheet } from '../../../components/Customers/CustomerSheet';
 import { TaxSheet } from '../../../components/Documents/TaxSheet';
-import { isRtl, spacing } from '../../../constants/layout';
+import { spacing } from '../../../constants/layout';
 import { formatPercentage } from '../../../utils/money';
 import { useFormTaxPct, useFormValue } from './chargeForm';
 import { NoteSheet } from './NoteSheet';
 import { TipSheet } from './TipSheet';
 
 // On a narrower screen, the four chips fit on one line only without their icons.
-const MIN_WIDTH_WITH_ICONS = isRtl ? 420 : 390;
+const MIN_WIDTH_WITH_ICONS = 390;
 
 /** The note, customer, tax and tip of the sale, each with its sheet. */
 export function OptionChips({ form }) {
@@ -26,7 +26,8 @@ export function OptionChips({ form }) {
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
   const hasTax = Number(taxPct) > 0;
   const getChipProps = (name, icon, isSelected) => ({
-    icon: hasIcons && icon && (isSelected ? 'check' : icon),
+    icon: hasIcons && (isSelected ? 'check' : icon),
+    isDense: hasIcons,
     isOnDark: true,
     isSelected,
     style: styles.chip,
@@ -59,7 +60,7 @@ export function OptionChips({ form }) {
               ? t('breakdown.tax', { percentage: formatPercentage(taxPct) })
               : t('tax')
           }
-          {...getChipProps('tax', null, hasTax)}
+          {...getChipProps('tax', 'percent-outline', hasTax)}
         />
         <Chip
           title={t('breakdown.tip')}
