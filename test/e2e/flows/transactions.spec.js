@@ -148,3 +148,28 @@ test('the sales summary opens on the dates chosen in the list', async ({
     getVisibleText(page, 'No payments on these dates'),
   ).toBeVisible();
 });
+
+test('a refund stored in the legacy format resumes from the transaction', async ({
+  page,
+  owner,
+  openApp,
+}) => {
+  const { transaction } = await createKeyedCharge(owner);
+  await page.addInitScript(id => {
+    localStorage.setItem(
+      `wasla.refundRequest.${id}`,
+      JSON.stringify({
+        idempotencyKey: id,
+        body: { amountMinor: 700, reason: 'returned' },
+      }),
+    );
+  }, transaction.id);
+  await openApp(owner);
+  await openTransaction(page, /100\.00/);
+
+  await getButton(page, /Refund not confirmed yet/).click();
+
+  await expect(getVisibleText(page, 'Net after refunds')).toBeVisible();
+  const refunds = await owner.get(`/transactions/${transaction.id}/refunds`);
+  expect(refunds.items).toMatchObject([{ amountMinor: 700 }]);
+});

@@ -122,3 +122,51 @@ test('failed payout loads', async ({ page, openApp, owner, capture, t }) => {
   await getVisibleText(page, t('errors.forbiddenTitle')).waitFor();
   await capture('payouts-forbidden');
 });
+
+test('interrupted refunds', async ({ page, openApp, owner, capture, t }) => {
+  const { transaction } = await createKeyedCharge(owner);
+  await openApp(owner);
+  await openTab(page, t('tabs.Transactions'));
+  await getButton(page, /100\.00/).click();
+  await getButton(page, t('refunds:action')).click();
+  await getButton(page, t('refunds:reasons.returned')).click();
+  await simulatePhone(page, { isOnline: false });
+  await capture('refund-offline');
+
+  await simulatePhone(page, { isOnline: true });
+  await page.route('**/transactions/*/refunds', route => route.abort());
+  await getButton(page, /100\.00/).click();
+  await getButton(page, t('refunds:confirm.action')).click();
+  await getVisibleText(page, t('refunds:checking.title')).waitFor();
+  await simulatePhone(page, { isOnline: false });
+  await capture('refund-unconfirmed-offline');
+  await goBack(page, t);
+  await getRow(page, t('refunds:unconfirmed.title')).waitFor();
+  await capture('transaction-refund-unconfirmed');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await owner.post(`/transactions/${transaction.id}/refunds`, {
+    amountMinor: 10000,
+  });
+  await simulatePhone(page, { isOnline: true });
+  await getRow(page, t('refunds:unconfirmed.title')).click();
+  await getVisibleText(page, t('refunds:nothingLeft.title')).waitFor();
+  await capture('refund-nothing-left');
+});
+
+test('a member without a store', async ({
+  page,
+  openApp,
+  owner,
+  capture,
+  t,
+}) => {
+  await page.route(`${urls.api}/me`, async route => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), stores: [] };
+    await route.fulfill({ response, json });
+  });
+  await openApp(owner);
+  await getVisibleText(page, t('charge:noStore')).waitFor();
+  await capture('charge-no-store');
+});

@@ -47,7 +47,7 @@ export function FittedQrCode({ url }) {
 const styles = StyleSheet.create({
   space: {
     flexGrow: 1,
-    flexBasis: MIN_SIZE,
+    minHeight: MIN_SIZE,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
