@@ -7,16 +7,15 @@ import { AppText, Caption } from './AppText';
 import { Icon, IconTile } from './Icon';
 import { Touchable } from './Touchable';
 
-// At the default text size, it fits a first name or a card such as "Mastercard 4444".
-const MIN_TEXT_WIDTH = 104;
+const MIN_TITLE_WIDTH = 104;
+// It fits "Mastercard 4444" at the default text size, and grows with that size.
+const MIN_SUBTITLE_WIDTH = 104;
 
-/** `end` follows the text, or wraps below it if the text would get less than MIN_TEXT_WIDTH. */
-function RowLine({ end, children }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = MIN_TEXT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+/** `end` follows the text, or wraps below it if the text would get less than `minTextWidth`. */
+function RowLine({ end, minTextWidth = MIN_TITLE_WIDTH, children }) {
   return (
     <View style={styles.line}>
-      <View style={[styles.text, { flexBasis }]}>{children}</View>
+      <View style={[styles.text, { flexBasis: minTextWidth }]}>{children}</View>
       {end}
     </View>
   );
@@ -41,6 +40,7 @@ export function ListRow({
   as: Container = onPress ? Touchable : View,
   ...containerProps
 }) {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const titleText = (
     <AppText variant="bodyStrong" numberOfLines={titleLineCount || undefined}>
       {title}
@@ -60,7 +60,12 @@ export function ListRow({
         {value ? (
           <>
             <RowLine end={valueText}>{titleText}</RowLine>
-            <RowLine end={trailing}>{subtitleText}</RowLine>
+            <RowLine
+              end={trailing}
+              minTextWidth={MIN_SUBTITLE_WIDTH * fontScale}
+            >
+              {subtitleText}
+            </RowLine>
           </>
         ) : (
           <RowLine end={trailing}>
