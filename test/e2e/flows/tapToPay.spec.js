@@ -148,7 +148,7 @@ for (const [currency, isTapToPaySupported] of [
 
     const sheet = await openMethodSheet(page, t);
 
-    await expect(sheet).toContainText('You receive');
+    await expect(sheet).toContainText('Fee (0.50%');
     await expect(getButton(sheet, 'Tap to Pay')).toHaveCount(0);
   });
 }

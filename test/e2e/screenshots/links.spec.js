@@ -149,6 +149,7 @@ test('links list', async ({
   await payOnPage(payerPage, workshop.url, { email: 'sara@example.com' });
   await payOnPage(payerPage, workshop.url, { cardNumber: CARDS.declined });
   await payerPage.close();
+  await page.waitForTimeout(Math.max(0, Date.parse(expiresAt) - Date.now()));
 
   await openApp(owner);
   await openTab(page, t('tabs.LinksFull'));
