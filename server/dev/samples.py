@@ -1,4 +1,7 @@
-"""Writes a sample of every email and PDF: `python -m dev.samples OUTPUT_DIRECTORY LANGUAGE`."""
+"""Writes a sample of every email and PDF, and of the pages that only a fault leads to.
+
+Usage: `python -m dev.samples OUTPUT_DIRECTORY LANGUAGE`.
+"""
 
 import logging
 import sys
@@ -18,6 +21,8 @@ from dev.demo.clients import Json, MemberClient, PayerClient
 from dev.demo.stack import run_stack
 from wasla.auth.codes import compose_code_email
 from wasla.auth.models import CodePurpose
+from wasla.checkout.panels import render_success
+from wasla.checkout.rendering import render_public_page
 from wasla.database import db
 from wasla.i18n import use_language
 from wasla.invoices.models import Invoice
@@ -26,6 +31,7 @@ from wasla.mail.content import EmailContent
 from wasla.mail.models import OutboxEmail
 from wasla.mail.outbox import composers
 from wasla.mail.smtp import build_message
+from wasla.payments.models import Transaction
 from wasla.receipts.emails import DUPLICATE_PAYMENT_EMAIL, LATE_PAYMENT_EMAIL, PAID_EMAIL
 from wasla.receipts.service import RECEIPT_EMAIL
 from wasla.refunds.emails import FAILED_REFUND_EMAIL, REFUND_EMAIL
@@ -172,6 +178,19 @@ def write_sample(output_directory: Path, sample: Sample, ids_by_kind: dict[str, 
         path.write_bytes(render_pdf(document))
 
 
+def write_fault_pages(page_directory: Path, transaction_id: UUID) -> None:
+    """Needs a request context. The change to the transaction is not committed."""
+    transaction = db.session.get_one(Transaction, transaction_id)
+    transaction.is_duplicate = True
+    responses = {
+        "duplicate": render_success(transaction.source, transaction),
+        "error": render_public_page("checkout/templates/error.html"),
+    }
+    page_directory.mkdir(exist_ok=True)
+    for name, response in responses.items():
+        (page_directory / f"{name}.html").write_bytes(response.data)
+
+
 def write_samples(output_directory: Path, language: str) -> None:
     output_directory.mkdir(parents=True, exist_ok=True)
     with TemporaryDirectory() as data_directory, run_stack(Path(data_directory)) as (app, sandbox):
@@ -182,7 +201,8 @@ def write_samples(output_directory: Path, language: str) -> None:
                 ids_by_kind = create_records(app, sandbox, sample)
                 with app.app_context():
                     write_sample(output_directory, sample, ids_by_kind)
-        with app.app_context(), use_language(language):
+        with app.test_request_context(), use_language(language):
+            write_fault_pages(output_directory / "pages", ids_by_kind[RECEIPT_EMAIL])
             for purpose in CodePurpose:
                 content = compose_code_email("482913", purpose)
                 write_email(output_directory / f"{purpose}_code.html", content)

@@ -8,10 +8,11 @@ import re
 from enum import StrEnum
 from typing import Any
 
+from babel import Locale
 from email_validator import EmailNotValidError, validate_email
 from marshmallow import Schema, ValidationError, fields, validate
 
-from wasla.i18n import _
+from wasla.i18n import _, get_language
 from wasla.limits import MAX_AMOUNT_MINOR, MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from wasla.money.currencies import EXPONENTS
 from wasla.text import mask_card_numbers, normalize_digits
@@ -148,6 +149,13 @@ def validate_currency_code(code: str) -> str:
     if code not in EXPONENTS:
         raise ValidationError(_("This currency isn't supported."))
     return code
+
+
+class CountryName(fields.String):
+    """Dumps an ISO 3166 code as the country's name in the request's language."""
+
+    def _serialize(self, value: str | None, *args: Any, **kwargs: Any) -> str | None:
+        return value and str(Locale(get_language()).territories.get(value, value))
 
 
 class Choice(fields.Enum[Any]):

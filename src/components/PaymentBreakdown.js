@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useMoney } from '../hooks/useMoney';
-import { isolateLeftToRight, joinDetails } from '../utils/bidi';
+import { isolateLeftToRight, isolateOppositeText } from '../utils/bidi';
 import { formatPercentage } from '../utils/money';
 import { BreakdownRow } from './BreakdownRow';
 import { Card } from './Card';
@@ -23,7 +23,8 @@ export function AmountRows({ totals, items = [] }) {
     [t('breakdown.tip'), totals.tipMinor],
   ].filter(([, amountMinor]) => amountMinor);
   const itemRows = items.map(item => [
-    `${item.qty} × ${joinDetails(item.name)}`,
+    // Unlike a string, an element follows the layout's direction whatever its script.
+    <>{`${item.qty} × ${isolateOppositeText(item.name)}`}</>,
     item.qty * item.unitMinor,
   ]);
   const baseRows =

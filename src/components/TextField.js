@@ -1,5 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { colors } from '../constants/colors';
@@ -86,13 +92,33 @@ export function TextField({
   );
 }
 
-/** A TextField bound to the value `name` of a Formik `form`. Errors show from the first submit on. */
-export function FormField({ form, name, ...fieldProps }) {
+/**
+ * A TextField bound to the value `name` of a Formik `form`. Errors show from the first submit on.
+ * After a refused submit the first invalid field, in the order of `form.values`, takes the focus,
+ * which scrolls it into view.
+ */
+export function FormField({ form, name, ref, ...fieldProps }) {
+  const { values, errors, isSubmitting, submitCount } = form;
   const { value, error } = form.getFieldMeta(name);
+  const isFirstInvalid = Object.keys(values).find(key => errors[key]) === name;
+  const handledSubmitCount = useRef(submitCount);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  useEffect(() => {
+    if (!isSubmitting && submitCount !== handledSubmitCount.current) {
+      handledSubmitCount.current = submitCount;
+      if (isFirstInvalid) {
+        inputRef.current.focus();
+      }
+    }
+  }, [isFirstInvalid, isSubmitting, submitCount]);
+
   return (
     <TextField
+      ref={inputRef}
       value={value}
-      error={form.submitCount > 0 ? error : undefined}
+      error={submitCount > 0 ? error : undefined}
       onChangeText={text => form.setFieldValue(name, text)}
       {...fieldProps}
     />

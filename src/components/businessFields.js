@@ -6,14 +6,13 @@ import { useFeeSchedule } from '../api/merchant';
 import { formatPercentage } from '../utils/money';
 import { Banner } from './Banner';
 import { CurrencySheet } from './CurrencySheet';
-import { FocusingFormField } from './FocusingFormField';
 import { SettingRow } from './SettingRow';
-import { inputKinds } from './TextField';
+import { FormField, inputKinds } from './TextField';
 
 export function TaxNumberField({ form, country }) {
   const { t } = useTranslation('settings');
   return (
-    <FocusingFormField
+    <FormField
       form={form}
       name="taxNumber"
       label={t('profile.taxNumber')}

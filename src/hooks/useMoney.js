@@ -8,13 +8,13 @@ function createMoneyFormatter(currencies) {
   const getCurrency = code => currencies.find(item => item.code === code);
   const getExponent = code => getCurrency(code).exponent;
 
-  /** Returns "AED 1,234.50", or the amount before its label in Arabic. */
+  /** Returns "AED 1,234.50", or the amount before its label in Arabic, joined by a no-break space. */
   function formatMoney(amountMinor, code) {
     const { exponent, label } = getCurrency(code);
     const amount = formatAmount(amountMinor, exponent);
     return isRtl
-      ? `\u2067${amount}\u200F ${label}\u2069`
-      : `${label} ${amount}`;
+      ? `\u2067${amount}\u200F\u00A0${label}\u2069`
+      : `${label}\u00A0${amount}`;
   }
 
   return {

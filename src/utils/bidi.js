@@ -20,6 +20,14 @@ export function joinDetails(...parts) {
   return prefix + presentParts.map(part => `\u2068${part}\u2069`).join(' · ');
 }
 
+/** Isolates `text` if it has letters that run against the layout, so that its neighbours stay put. */
+export function isolateOppositeText(text) {
+  const oppositeDirection = isRtl ? 'ltr' : 'rtl';
+  return listDirections(text).includes(oppositeDirection)
+    ? `\u2068${text}\u2069`
+    : text;
+}
+
 /** Returns the directions of the Latin and Arabic letters in `text`, in order of appearance. */
 export function listDirections(text) {
   return [

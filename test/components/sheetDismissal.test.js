@@ -10,6 +10,9 @@ jest.mock('@gorhom/bottom-sheet', () =>
   jest.requireActual('@gorhom/bottom-sheet'),
 );
 
+// Under Jest, the library's worklets report native modules that only a phone has.
+beforeAll(() => jest.spyOn(console, 'error').mockImplementation());
+
 /** Calls `onCommit` after a render has committed and before its passive effects run. */
 function SheetHost({ onCommit, ...sheetProps }) {
   useLayoutEffect(() => onCommit?.(), [onCommit]);

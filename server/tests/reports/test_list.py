@@ -174,3 +174,12 @@ def test_detail_says_what_was_paid_for_and_where(client, sandbox, owner):
     assert detail["items"] == [{"name": "Peony stems", "qty": 1, "unitMinor": 10000}]
     assert (detail["storeName"], detail["memberName"]) == ("Jumeirah", "owner")
     assert detail["shippingAddress"] == address
+
+
+@pytest.mark.parametrize(
+    ("address", "expected_name"), [({"country": "AE"}, "United Arab Emirates"), (None, None)]
+)
+def test_detail_names_the_shipping_country(client, sandbox, owner, address, expected_name):
+    payment = create_payment(sandbox, owner, payer={"shipping_address": address})
+
+    assert client.get(f"/transactions/{payment.id}").json["shippingCountryName"] == expected_name

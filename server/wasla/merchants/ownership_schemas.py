@@ -1,16 +1,9 @@
 """Schemas of the actions that only the owner may take."""
 
-from babel import Locale
 from marshmallow import fields
 
 from wasla.auth.schemas import EmailedCode
-from wasla.gateway.interface import BankAccount
-from wasla.i18n import get_language
-from wasla.schemas import ApiSchema, Name, Text
-
-
-def get_country_name(account: BankAccount) -> str:
-    return str(Locale(get_language()).territories.get(account.country, account.country))
+from wasla.schemas import ApiSchema, CountryName, Name, Text
 
 
 class ConfirmationSchema(ApiSchema):
@@ -32,7 +25,7 @@ class BankAccountChangeSchema(BankDetailsSchema, ConfirmationSchema):
 class BankAccountSchema(ApiSchema):
     bank_name = fields.String(required=True)
     country = fields.String(required=True)
-    country_name = fields.Function(get_country_name, required=True, metadata={"type": "string"})
+    country_name = CountryName(attribute="country", dump_only=True, required=True)
     last4 = fields.String(required=True)
 
 

@@ -9,7 +9,7 @@ from wasla.money.totals import DiscountType
 from wasla.payables.schemas import LineItemSchema
 from wasla.payments.models import PaymentMethod, TransactionState
 from wasla.payments.schemas import TransactionSchema, TransactionSummarySchema
-from wasla.schemas import ApiSchema, Choice, DecimalString, Text
+from wasla.schemas import ApiSchema, Choice, CountryName, DecimalString, Text
 
 REPORT_DATE_RANGE = validate.Range(date(2000, 1, 1), date(2999, 12, 31), error="Not a valid date.")
 
@@ -59,6 +59,9 @@ class TransactionDetailSchema(TransactionSchema):
     discount_type = Choice(DiscountType, attribute="source.discount_type", required=True)
     discount_value = DecimalString(attribute="source.discount_value", required=True)
     shipping_address = fields.Dict(fields.String(), fields.String(), required=True, allow_none=True)
+    shipping_country_name = CountryName(
+        attribute="shipping_address.country", required=True, allow_none=True, dump_default=None
+    )
     store_name = fields.String(attribute="store.name", required=True)
     member_name = fields.String(attribute="member.display_name", required=True)
 

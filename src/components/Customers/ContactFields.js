@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../api/account';
 import { isolateLeftToRight } from '../../utils/bidi';
-import { FocusingFormField } from '../FocusingFormField';
-import { inputKinds } from '../TextField';
+import { FormField, inputKinds } from '../TextField';
 
 const EXAMPLE_PHONES = { AE: '050 123 4567', SA: '051 234 5678' };
 
@@ -13,7 +12,7 @@ export function ContactFields({ form, emailHint }) {
   const { merchant } = useAccount();
   return (
     <>
-      <FocusingFormField
+      <FormField
         form={form}
         name="name"
         label={t('fields.name')}
@@ -23,7 +22,7 @@ export function ContactFields({ form, emailHint }) {
         autoComplete="off"
         autoCorrect={false}
       />
-      <FocusingFormField
+      <FormField
         form={form}
         name="email"
         label={t('fields.email')}
@@ -33,7 +32,7 @@ export function ContactFields({ form, emailHint }) {
         autoComplete="off"
         {...inputKinds.email}
       />
-      <FocusingFormField
+      <FormField
         form={form}
         name="phone"
         label={t('fields.phone')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
@@ -9,8 +9,8 @@ import { AppText, Caption } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
-// A longer line total moves below the name, so that the row fits a 360-point screen.
-const INLINE_TOTAL_CHARACTER_COUNT = 9;
+// A longer line total, or one in large text, moves below the name, so that the row fits 360 points.
+const INLINE_TOTAL_CHARACTER_COUNT = 8;
 
 function StepButton({ icon, ...touchableProps }) {
   return (
@@ -31,7 +31,12 @@ function QuantityStepper({ item: { name, qty }, onChange }) {
         disabled={qty <= 1}
         onPress={() => onChange(qty - 1)}
       />
-      <AppText variant="bodyStrong" aria-live="polite">
+      <AppText
+        variant="bodyStrong"
+        aria-live="polite"
+        isCentered
+        style={styles.quantity}
+      >
         {qty}
       </AppText>
       <StepButton
@@ -49,7 +54,9 @@ export function ItemRow({ item, currency, onPress, onChangeQuantity }) {
   const { formatAmount } = useMoney();
   const price = formatAmount(item.unitMinor, currency);
   const total = formatAmount(item.qty * item.unitMinor, currency);
-  const isTotalInline = total.length <= INLINE_TOTAL_CHARACTER_COUNT;
+  const { fontScale } = useWindowDimensions();
+  const isTotalInline =
+    fontScale <= 1 && total.length <= INLINE_TOTAL_CHARACTER_COUNT;
   return (
     <View style={styles.row}>
       <Touchable
@@ -82,7 +89,8 @@ const styles = StyleSheet.create({
     gap: spacing.smallGap,
   },
   text: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  total: { minWidth: 58, alignItems: 'flex-end' },
+  total: { minWidth: 64, alignItems: 'flex-end' },
+  quantity: { minWidth: 12 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   // Smaller than the buttons, which keep their full touch targets.
   stepperFrame: {

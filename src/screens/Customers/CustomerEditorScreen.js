@@ -7,7 +7,7 @@ import { RowGroup } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
 import { ContactFields } from '../../components/Customers/ContactFields';
 import { useCustomerForm } from '../../components/Customers/useCustomerForm';
-import { FocusingFormField } from '../../components/FocusingFormField';
+import { FormField } from '../../components/TextField';
 import { ScreenHeader } from '../../components/Header';
 import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
@@ -32,14 +32,14 @@ function TaxFields({ form }) {
   }
   return (
     <>
-      <FocusingFormField
+      <FormField
         form={form}
         name="address"
         label={t('fields.address')}
         autoComplete="off"
         multiline
       />
-      <FocusingFormField
+      <FormField
         form={form}
         name="taxNumber"
         label={t('fields.taxNumber')}
@@ -120,7 +120,7 @@ export function CustomerEditorScreen({ navigation, route }) {
       <ScreenHeader title={t(isNew ? 'new' : 'edit')} />
       <ScreenBody>
         <ContactFields form={form} emailHint={t('fields.emailHint')} />
-        <FocusingFormField
+        <FormField
           form={form}
           name="notes"
           label={t('fields.notes')}

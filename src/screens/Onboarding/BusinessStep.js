@@ -4,7 +4,7 @@ import { useAccount } from '../../api/account';
 import { Caption, SectionLabel } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { FocusingFormField } from '../../components/FocusingFormField';
+import { FormField } from '../../components/TextField';
 import { LogoField } from '../../components/LogoField';
 import { OptionRow } from '../../components/SettingRow';
 import { COUNTRIES } from '../../constants/countries';
@@ -31,14 +31,14 @@ export function BusinessStep({ form }) {
 
   return (
     <>
-      <FocusingFormField
+      <FormField
         form={form}
         name="name"
         label={t('profile.name')}
         icon="storefront-outline"
         autoCapitalize="words"
       />
-      <FocusingFormField
+      <FormField
         form={form}
         name="ownerName"
         label={t('onboarding:business.ownerName')}

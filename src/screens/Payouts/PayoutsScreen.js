@@ -66,7 +66,7 @@ function NextPayout({ query }) {
   );
 }
 
-function BankAccountSummary({ onPress }) {
+function BankAccountSummary({ onOpen, onAdd }) {
   const { t } = useTranslation('payouts');
   const status = useBankAccount().data;
   if (!status) {
@@ -74,14 +74,14 @@ function BankAccountSummary({ onPress }) {
   }
   return status.bankAccount ? (
     <RowGroup>
-      <BankAccountRow account={status.bankAccount} onPress={onPress} />
+      <BankAccountRow account={status.bankAccount} onPress={onOpen} />
     </RowGroup>
   ) : (
     <Banner
       icon="bank-outline"
       title={t('bank.add')}
       message={t('bank.emptyMessage')}
-      onPress={onPress}
+      onPress={onAdd}
     />
   );
 }
@@ -140,7 +140,12 @@ export function PayoutsScreen({ navigation }) {
                 onPress={isOwner ? openBankAccount : undefined}
               />
             )}
-            {isOwner && <BankAccountSummary onPress={openBankAccount} />}
+            {isOwner && (
+              <BankAccountSummary
+                onOpen={openBankAccount}
+                onAdd={() => navigation.navigate('BankAccountEditor')}
+              />
+            )}
           </>
         }
         getSectionTitle={payout => dates.format(payout.expectedAt, 'MMMM YYYY')}

@@ -6,7 +6,7 @@ import { useReplaceLogo } from '../../api/merchant';
 import { SectionLabel } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/ConfirmDialog';
-import { FocusingFormField } from '../../components/FocusingFormField';
+import { FormField } from '../../components/TextField';
 import { Icon } from '../../components/Icon';
 import { LogoField } from '../../components/LogoField';
 import { getErrorMessage, showToast } from '../../components/Toast';
@@ -101,7 +101,7 @@ export function BrandingScreen() {
         onChange={color => form.setFieldValue('brandColor', color)}
       />
       <StoredLogoField imageUrl={merchant.logoUrl} />
-      <FocusingFormField
+      <FormField
         form={form}
         name="brandColor"
         label={t('branding.colorCode')}

@@ -10,7 +10,7 @@ import {
   TaxNumberField,
 } from '../../components/businessFields';
 import { RowGroup } from '../../components/Card';
-import { FocusingFormField } from '../../components/FocusingFormField';
+import { FormField } from '../../components/TextField';
 import { SettingRow } from '../../components/SettingRow';
 import { nameRule } from '../../utils/validation';
 import { MerchantFormScreen, useMerchantForm } from './MerchantForm';
@@ -33,14 +33,14 @@ export function BusinessProfileScreen() {
 
   return (
     <MerchantFormScreen title={t('profile.title')} form={form}>
-      <FocusingFormField
+      <FormField
         form={form}
         name="name"
         label={t('profile.name')}
         icon="storefront-outline"
         autoCapitalize="words"
       />
-      <FocusingFormField
+      <FormField
         form={form}
         name="address"
         label={t('profile.address')}

@@ -5,12 +5,11 @@ import * as yup from 'yup';
 
 import { useAccount } from '../../api/account';
 import { useInviteMember, useUpdateMember } from '../../api/team';
-import { FocusingFormField } from '../../components/FocusingFormField';
 import { HeaderStatus, ScreenHeader } from '../../components/Header';
 import { OnlineButton } from '../../components/OnlineButton';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { StatusPill } from '../../components/StatusPill';
-import { inputKinds } from '../../components/TextField';
+import { FormField, inputKinds } from '../../components/TextField';
 import {
   hideValidationToast,
   showToast,
@@ -94,7 +93,7 @@ export function MemberEditorScreen({ navigation, route }) {
       </ScreenHeader>
       <ScreenBody>
         {!member && (
-          <FocusingFormField
+          <FormField
             form={form}
             name="email"
             label={t('fields.email')}
@@ -105,7 +104,7 @@ export function MemberEditorScreen({ navigation, route }) {
             {...inputKinds.email}
           />
         )}
-        <FocusingFormField
+        <FormField
           form={form}
           name="name"
           label={t('fields.name')}

@@ -25,7 +25,11 @@ const ADDRESS_LINES = [
   ['phone'],
 ];
 
-function formatAddress(address) {
+function formatAddress({ shippingAddress, shippingCountryName }) {
+  const address = {
+    ...shippingAddress,
+    country: shippingCountryName ?? shippingAddress.country,
+  };
   return ADDRESS_LINES.map(keys =>
     joinDetails(...keys.map(key => address[key])),
   )
@@ -77,7 +81,7 @@ export function TransactionFacts({ transaction }) {
     navigation.navigate(source.routeName, { id: sourceId });
 
   function copyAddress() {
-    clipboard.copyText(formatAddress(shippingAddress));
+    clipboard.copyText(formatAddress(transaction));
     showToast(t('detail.addressCopied'));
   }
 
@@ -95,7 +99,7 @@ export function TransactionFacts({ transaction }) {
         <SettingRow
           icon="truck-outline"
           title={t('detail.shippingAddress')}
-          hint={formatAddress(shippingAddress)}
+          hint={formatAddress(transaction)}
           value={t('detail.copy')}
           onPress={copyAddress}
         />

@@ -115,7 +115,7 @@ test('a QR code paid after its screen has closed raises an alert that leads to t
   await getButton(page, /Payment received · AED 21.00/).click();
   await expect(getStatusHeading(page, t, 'paid')).toBeVisible();
   expect((await readPhone(page)).alerts).toMatchObject([
-    { title: 'Payment received', body: 'AED 21.00' },
+    { title: 'Payment received', body: 'AED\u00A021.00' },
   ]);
 });
 
@@ -154,7 +154,7 @@ test('a QR code switched to a shared link stays the same charge', async ({
 
   await expect(page.getByText('Your link is ready')).toBeVisible();
   expect((await readPhone(page)).shares).toMatchObject([
-    { message: `Pay AED 21.00 to Bloom & Bay: ${url}` },
+    { message: `Pay AED\u00A021.00 to Bloom & Bay: ${url}` },
   ]);
 });
 

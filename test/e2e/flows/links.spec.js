@@ -77,7 +77,7 @@ test('acceptance 3: a paid link shows its transaction with a fee of 0.57 + 1.00 
   ).toHaveText(/−\d+\.\d\d$/);
   await expect
     .poll(async () => (await readPhone(page)).alerts)
-    .toMatchObject([{ title: 'You got paid AED 113.40' }]);
+    .toMatchObject([{ title: 'You got paid AED\u00A0113.40' }]);
 });
 
 test('acceptance 10: offline, lists come from the cache, charging is disabled and a draft link syncs once', async ({

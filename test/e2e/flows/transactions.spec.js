@@ -65,7 +65,7 @@ test('a partial refund is recorded, and more than the rest is refused', async ({
 
   await enterPartialRefund(page, '50');
   await expect(page.getByRole('alertdialog')).toContainText(
-    /Refund AED 50\.00\?.*Fees aren't returned/,
+    /Refund AED\s50\.00\?.*Fees aren't returned/,
   );
   await getButton(page, 'Yes, refund').click();
   await expect(getVisibleText(page, 'Part refunded')).toBeVisible();

@@ -150,7 +150,9 @@ test('bank account', async ({ page, owner, openApp, capture, t }) => {
   await openMoreRow(page, t, t('payouts:title'));
   await getVisibleText(page, t('payouts:empty.title')).waitFor();
   await capture('payouts-empty');
-  await page.getByRole('button', { name: t('payouts:bank.add') }).click();
+  await getButton(page, t('actions.back')).click();
+  await getButton(page, t('payouts:bank.title')).click();
+  await getVisibleText(page, t('payouts:bank.emptyMessage')).waitFor();
   await capture('bank-empty');
 
   await getButton(page, t('payouts:bank.add')).click();

@@ -50,7 +50,7 @@ test('a key press re-renders only the amount and the button', async () => {
   expect(AppText.mock.calls.map(([{ children }]) => children)).toEqual([
     ['240', expect.anything()],
     '+ 12.00 VAT',
-    'Charge AED 252.00',
+    'Charge AED\u00A0252.00',
   ]);
 });
 

@@ -61,7 +61,7 @@ test('a payment that arrives off screen raises one alert', async () => {
   await act(() => advanceTime(10000));
 
   expect(alerts.showAlert.mock.calls).toMatchObject([
-    [{ title: 'Payment received', body: 'AED 252.00' }],
+    [{ title: 'Payment received', body: 'AED\u00A0252.00' }],
   ]);
 });
 

@@ -3,7 +3,7 @@ import { TextInput } from 'react-native';
 
 import { ApiError } from '../../src/api/ApiError';
 import { Button } from '../../src/components/Button';
-import { FocusingFormField } from '../../src/components/FocusingFormField';
+import { FormField } from '../../src/components/TextField';
 import { useApiForm } from '../../src/hooks/useApiForm';
 
 const FIELD_NAMES = ['name', 'email', 'phone'];
@@ -16,7 +16,7 @@ function TestForm(config) {
   return (
     <>
       {FIELD_NAMES.map(name => (
-        <FocusingFormField key={name} form={form} name={name} label={name} />
+        <FormField key={name} form={form} name={name} label={name} />
       ))}
       <Button title="Save" onPress={form.submitForm} />
     </>

@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const { AxeBuilder } = require('@axe-core/playwright');
 
 const {
   ROOT_DIRECTORY,
@@ -7,6 +8,7 @@ const {
   runPython,
 } = require('../../../dev/scripts/python');
 const { expect, test } = require('../support/fixtures');
+const { urls } = require('../support/stack');
 
 const DESKTOP_VIEWPORT = { width: 800, height: 600 };
 const IMAGE_PATHS = {
@@ -33,7 +35,11 @@ function listFiles(directory, extension) {
     }));
 }
 
-test('every email and PDF', async ({ page, language, capture }, testInfo) => {
+test('emails, PDFs and the pages after a fault', async ({
+  page,
+  language,
+  capture,
+}, testInfo) => {
   const directory = testInfo.outputPath('samples');
   runPython('-m', 'dev.samples', directory, language);
   await serveImages(page);
@@ -50,6 +56,15 @@ test('every email and PDF', async ({ page, language, capture }, testInfo) => {
       await page.setViewportSize(DESKTOP_VIEWPORT);
       await capture('email-receipt-desktop', page, { fullPage: true });
     }
+  }
+  await page.setViewportSize(phoneViewport);
+  for (const { name, filePath } of listFiles(`${directory}/pages`, '.html')) {
+    // At the API's address, the page finds its fonts.
+    const url = `${urls.api}/p/${name}`;
+    await page.route(url, route => route.fulfill({ path: filePath }));
+    await page.goto(url);
+    await capture(`checkout-${name}`, page, { fullPage: true });
+    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   }
   for (const { name, filePath } of listFiles(directory, '.pdf')) {
     fs.copyFileSync(
