@@ -5,6 +5,7 @@ import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
+from operator import attrgetter
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
@@ -85,6 +86,22 @@ def fetch_page(
         return Page(rows, None)
     last_row = rows[limit - 1]
     return Page(rows[:limit], encode_cursor(getattr(last_row, sort_column.key), last_row.id))
+
+
+def fetch_merged_page(
+    statements: Sequence[Select[EntityT]],
+    sort_column: InstrumentedAttribute[datetime],
+    page_query: dict[str, Any],
+) -> Page[EntityT]:
+    """Return one descending page of the disjoint `statements`, each of which uses its own index."""
+    pages = [fetch_page(statement, sort_column, page_query) for statement in statements]
+    if len(pages) == 1:
+        return pages[0]
+    get_key, limit = attrgetter(sort_column.key, "id"), page_query["limit"]
+    rows = sorted((row for page in pages for row in page.items), key=get_key, reverse=True)
+    if len(rows) <= limit and not any(page.next_cursor for page in pages):
+        return Page(rows, None)
+    return Page(rows[:limit], encode_cursor(*get_key(rows[limit - 1])))
 
 
 def fetch_one(statement: Select[EntityT], row_id: UUID) -> EntityT:

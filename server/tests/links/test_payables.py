@@ -100,6 +100,17 @@ class TestFilters:
 
         assert [row["type"] for row in list_rows(client, type=listed_type)] == [listed_type]
 
+    def test_stored_and_derived_states_page_together(self, client, owner):
+        states = [PayableState.EXPIRED, PayableState.ACTIVE] * 2
+        links = [create_link(owner, state=state, expires_at=get_utc_now()) for state in states]
+
+        first_page = client.get("/payables?state=expired&limit=3").json
+        last_ids = list_ids(client, state="expired", cursor=first_page["nextCursor"])
+
+        assert [row["id"] for row in first_page["items"]] + last_ids == [
+            str(link.id) for link in reversed(links)
+        ]
+
     @pytest.mark.parametrize("state", ["active", "expired", "void", "draft", "sent", "overdue"])
     def test_state_filter_agrees_with_the_displayed_state(
         self, client, owner, customer, clock, state

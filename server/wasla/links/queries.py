@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload
 from wasla.clock import get_utc_now
 from wasla.customers.models import Customer
 from wasla.database import db
-from wasla.fetching import fetch_page
+from wasla.fetching import fetch_merged_page
 from wasla.invoices.dates import Recurrence, get_local_today
 from wasla.invoices.models import NOT_YET_OVERDUE_STATES, Invoice
 from wasla.links.models import ListedType
@@ -60,14 +60,17 @@ def select_listed_payables(member: Member, listed_type: ListedType | None) -> Se
     return statement.where(is_invoice if listed_type is ListedType.INVOICE else ~is_invoice)
 
 
-def match_current_state(state: PayableState, today: date) -> ColumnElement[bool]:
-    """The SQL equivalent of `current_state == state`, on the merchant's date `today`."""
+def list_state_conditions(state: PayableState, today: date) -> list[ColumnElement[bool]]:
+    """Return disjoint conditions that together mean `current_state == state` on the date `today`.
+
+    Joined by OR, they could not be read from an index in list order.
+    """
     now = get_utc_now()
     is_stored_active = Payable.state == PayableState.ACTIVE
     if state is PayableState.ACTIVE:
-        return and_(is_stored_active, or_(Payable.expires_at.is_(None), Payable.expires_at > now))
+        return [and_(is_stored_active, or_(Payable.expires_at.is_(None), Payable.expires_at > now))]
     if state is PayableState.EXPIRED:
-        return or_(Payable.state == state, and_(is_stored_active, Payable.expires_at <= now))
+        return [Payable.state == state, and_(is_stored_active, Payable.expires_at <= now)]
 
     is_past_due = and_(
         Payable.state.in_(NOT_YET_OVERDUE_STATES),
@@ -75,10 +78,10 @@ def match_current_state(state: PayableState, today: date) -> ColumnElement[bool]
         Invoice.due_date < today,
     )
     if state is PayableState.OVERDUE:
-        return or_(Payable.state == state, is_past_due)
+        return [Payable.state == state, is_past_due]
     if state in NOT_YET_OVERDUE_STATES:
-        return and_(Payable.state == state, ~is_past_due)
-    return Payable.state == state
+        return [and_(Payable.state == state, ~is_past_due)]
+    return [Payable.state == state]
 
 
 def match_word(member: Member, word: str) -> ColumnElement[bool]:
@@ -129,10 +132,12 @@ def fetch_summary_page(
         .where(*(match_word(member, word) for word in words[:MAX_SEARCH_WORD_COUNT]))
         .options(joinedload(Payable.customer))
     )
+    statements = [statement]
     if query["state"]:
         today = get_local_today(member.merchant.time_zone)
-        statement = statement.where(match_current_state(query["state"], today))
-    page = fetch_page(statement, Payable.created_at, query)
+        conditions = list_state_conditions(query["state"], today)
+        statements = [statement.where(condition) for condition in conditions]
+    page = fetch_merged_page(statements, Payable.created_at, query)
     return SummaryPage(summarize_payables(page.items), page.next_cursor)
 
 

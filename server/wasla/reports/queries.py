@@ -1,12 +1,11 @@
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.orm import Bundle, joinedload
 
 from wasla.database import db
-from wasla.fetching import Page, encode_cursor, fetch_one, fetch_page
+from wasla.fetching import Page, fetch_merged_page, fetch_one
 from wasla.merchants.models import Store
 from wasla.payables.models import Payable
 from wasla.payments.models import Transaction
@@ -19,20 +18,12 @@ def fetch_transaction_rows(
     member: Member, filters: TransactionFilter, columns: Bundle[Any], page_query: dict[str, Any]
 ) -> Page[Any]:
     """Return a page of rows of `columns`, newest first. `columns` includes id and created_at."""
-    pages = [
-        fetch_page(statement.with_only_columns(columns), Transaction.created_at, page_query)
-        for statement in select_filtered_transactions(member, filters)
-    ]
-    return pages[0] if len(pages) == 1 else merge_pages(pages, page_query["limit"])
-
-
-def merge_pages(pages: Sequence[Page[Any]], limit: int) -> Page[Any]:
-    rows: list[Row[Any]] = [row for page in pages for row in page.items]
-    rows.sort(key=lambda row: (row.created_at, row.id), reverse=True)
-    if len(rows) <= limit and not any(page.next_cursor for page in pages):
-        return Page(rows, None)
-    last_row = rows[limit - 1]
-    return Page(rows[:limit], encode_cursor(last_row.created_at, last_row.id))
+    statements = select_filtered_transactions(member, filters)
+    return fetch_merged_page(
+        [statement.with_only_columns(columns) for statement in statements],
+        Transaction.created_at,
+        page_query,
+    )
 
 
 def fetch_transaction_detail(member: Member, transaction_id: UUID) -> Transaction:
