@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, and_, func, or_, select
@@ -60,8 +60,14 @@ def select_listed_payables(member: Member, listed_type: ListedType | None) -> Se
     return statement.where(is_invoice if listed_type is ListedType.INVOICE else ~is_invoice)
 
 
-def list_state_conditions(state: PayableState, today: date) -> list[ColumnElement[bool]]:
-    """Return disjoint conditions that together mean `current_state == state` on the date `today`.
+def match_few_payables(member: Member, condition: ColumnElement[bool]) -> ColumnElement[bool]:
+    """Match `condition` by id, since SQLite would read the whole list in search of a rare row."""
+    payable_ids = select(Payable.id).where(Payable.merchant_id == member.merchant_id, condition)
+    return match_selected_ids(Payable.id, payable_ids)
+
+
+def list_state_conditions(member: Member, state: PayableState) -> list[ColumnElement[bool]]:
+    """Return disjoint conditions that together mean `current_state == state`.
 
     Joined by OR, they could not be read from an index in list order.
     """
@@ -70,15 +76,16 @@ def list_state_conditions(state: PayableState, today: date) -> list[ColumnElemen
     if state is PayableState.ACTIVE:
         return [and_(is_stored_active, or_(Payable.expires_at.is_(None), Payable.expires_at > now))]
     if state is PayableState.EXPIRED:
-        return [Payable.state == state, and_(is_stored_active, Payable.expires_at <= now)]
+        has_expired = and_(is_stored_active, Payable.expires_at <= now)
+        return [Payable.state == state, match_few_payables(member, has_expired)]
 
     is_past_due = and_(
         Payable.state.in_(NOT_YET_OVERDUE_STATES),
         Invoice.recurrence == Recurrence.NONE,
-        Invoice.due_date < today,
+        Invoice.due_date < get_local_today(member.merchant.time_zone),
     )
     if state is PayableState.OVERDUE:
-        return [Payable.state == state, is_past_due]
+        return [Payable.state == state, match_few_payables(member, is_past_due)]
     if state in NOT_YET_OVERDUE_STATES:
         return [and_(Payable.state == state, ~is_past_due)]
     return [Payable.state == state]
@@ -134,8 +141,7 @@ def fetch_summary_page(
     )
     statements = [statement]
     if query["state"]:
-        today = get_local_today(member.merchant.time_zone)
-        conditions = list_state_conditions(query["state"], today)
+        conditions = list_state_conditions(member, query["state"])
         statements = [statement.where(condition) for condition in conditions]
     page = fetch_merged_page(statements, Payable.created_at, query)
     return SummaryPage(summarize_payables(page.items), page.next_cursor)
